@@ -1,0 +1,16 @@
+export function getUniqueValues<Value>(values: readonly Value[]): Value[] {
+  return [...new Set(values)];
+}
+
+export function hasDuplicates(values: readonly unknown[]): boolean {
+  return new Set(values).size < values.length;
+}
+
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+/** Returns `values` without `value` if it is present, otherwise with `value` appended. */
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

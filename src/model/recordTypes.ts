@@ -1,0 +1,13 @@
+export const RECORD_TYPES = ["courses", "tasks", "milestones", "evidenceItems"] as const;
+
+/** Every list property of `StudentPlan`. */
+export const CHILD_TYPES = ["subjects", ...RECORD_TYPES] as const;
+export type ChildType = (typeof CHILD_TYPES)[number];
+
+export const CHILD_TYPE_NOUNS: Record<ChildType, string> = {
+  subjects: "subject",
+  courses: "course",
+  tasks: "task",
+  milestones: "milestone",
+  evidenceItems: "evidence item",
+};

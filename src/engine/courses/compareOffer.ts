@@ -1,0 +1,69 @@
+import { sumValues } from "@/model/collections";
+import { compareGrades } from "@/model/grades";
+import type { Grade } from "@/model/grades";
+import type { RuleSet } from "@/model/ruleSet/schema";
+import type { SubjectRow } from "@/model/subjectRows";
+import type { Subject } from "@/model/subjects";
+
+/** The grade gap is summed over this many subjects, and needs this many known grades. */
+export const BEST_GRADE_COUNT = 3;
+
+export interface SubjectGrade {
+  subject: Subject;
+  grade: Grade;
+}
+
+export interface GradeComparison extends SubjectGrade {
+  requiredGrade: Grade;
+  /** Points below `requiredGrade`; negative when `grade` exceeds it. */
+  shortfall: number;
+}
+
+export interface OfferComparison {
+  /** The sorted grades against the sorted offer, by index. */
+  comparisons: GradeComparison[];
+  gap: number;
+}
+
+export function getShortfall(grade: Grade, requiredGrade: Grade, { gradeOrder }: RuleSet): number {
+  return gradeOrder.indexOf(requiredGrade) - gradeOrder.indexOf(grade);
+}
+
+/** Returns the grades in `field` that are not `NONE`, highest first. */
+export function getKnownGrades(
+  rows: readonly SubjectRow[],
+  field: "predictedGrade" | "targetGrade",
+): SubjectGrade[] {
+  return rows
+    .flatMap((row) => {
+      const grade = row[field];
+      return grade === "NONE" ? [] : [{ subject: row.subject, grade }];
+    })
+    .sort((first, second) => compareGrades(first.grade, second.grade));
+}
+
+/** Returns undefined when `offer` is empty or `knownGrades` has fewer than three entries. */
+export function compareOffer(
+  knownGrades: SubjectGrade[],
+  offer: Grade[],
+  ruleSet: RuleSet,
+): OfferComparison | undefined {
+  if (offer.length === 0 || knownGrades.length < BEST_GRADE_COUNT) return undefined;
+
+  const comparisons = knownGrades.flatMap(({ subject, grade }, index) => {
+    const requiredGrade = offer[index];
+    if (!requiredGrade) return [];
+    return {
+      subject,
+      grade,
+      requiredGrade,
+      shortfall: getShortfall(grade, requiredGrade, ruleSet),
+    };
+  });
+  const gap = sumValues(comparisons.slice(0, BEST_GRADE_COUNT).map(({ shortfall }) => shortfall));
+  return { comparisons, gap };
+}
+
+export function getSubjectsWithShortfall(comparisons: GradeComparison[]): Subject[] {
+  return comparisons.filter(({ shortfall }) => shortfall > 0).map(({ subject }) => subject);
+}

@@ -14,3 +14,12 @@ export function sumValues(values: readonly number[]): number {
 export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
+
+/** Replaces the item that has the id of `newItem`, or appends `newItem` when there is none. */
+export function upsertById<Item extends { id: string }>(
+  items: readonly Item[],
+  newItem: Item,
+): Item[] {
+  if (!items.some((item) => item.id === newItem.id)) return [...items, newItem];
+  return items.map((item) => (item.id === newItem.id ? newItem : item));
+}

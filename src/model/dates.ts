@@ -5,6 +5,7 @@ import { format } from "date-fns/format";
 import { formatISO } from "date-fns/formatISO";
 import { isExists } from "date-fns/isExists";
 import { parseISO } from "date-fns/parseISO";
+import { startOfDay } from "date-fns/startOfDay";
 import { formatCount } from "./text";
 
 /** A local calendar date, `YYYY-MM-DD`. String order equals chronological order. */
@@ -73,4 +74,9 @@ export function formatDueDate(date: CalendarDate, today: CalendarDate): string {
   const dayCount = countDaysUntil(date, today);
   if (Math.abs(dayCount) >= 7) return formatShortDate(date, today);
   return dayCount > 1 ? formatDate(date, "weekday") : formatDayOffset(dayCount);
+}
+
+/** Accounts for the 23-hour and 25-hour days of clock changes. */
+export function getMillisecondsUntilMidnight(now: Date): number {
+  return startOfDay(addDays(now, 1)).getTime() - now.getTime();
 }

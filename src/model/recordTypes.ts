@@ -1,3 +1,7 @@
+import { MAX_RECORD_COUNTS } from "./limits";
+import type { RecordType } from "./plan";
+import { formatCount } from "./text";
+
 export const RECORD_TYPES = ["courses", "tasks", "milestones", "evidenceItems"] as const;
 
 /** Every list property of `StudentPlan`. */
@@ -11,3 +15,7 @@ export const CHILD_TYPE_NOUNS: Record<ChildType, string> = {
   milestones: "milestone",
   evidenceItems: "evidence item",
 };
+
+export function describeRecordLimit(recordType: RecordType): string {
+  return `A profile holds at most ${formatCount(MAX_RECORD_COUNTS[recordType], CHILD_TYPE_NOUNS[recordType])}.`;
+}

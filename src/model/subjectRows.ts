@@ -29,3 +29,8 @@ export function deriveFurtherMathsFlag(plan: StudentPlan): StudentPlan {
   const takesFurtherMaths = hasSubject(plan.subjects, "FURTHER_MATHS");
   return { ...plan, profile: { ...plan.profile, takesFurtherMaths } };
 }
+
+/** Returns the row for `subject` in `savedRows`, or a new full A-level row. */
+export function getSubjectRow(subject: Subject, savedRows: readonly SubjectRow[]): SubjectRow {
+  return savedRows.find((row) => row.subject === subject) ?? createSubjectRow(subject);
+}

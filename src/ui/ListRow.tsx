@@ -1,0 +1,81 @@
+import type { ReactNode } from "react";
+import { AppPressable } from "./AppPressable";
+import type { AppPressableProps } from "./AppPressable";
+import { AppText } from "./AppText";
+import { Column, Row } from "./Flex";
+import { Icon } from "./Icon";
+import type { IconName } from "./Icon";
+import { useTheme } from "./theme/ThemeContext";
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Overrides the text colours, for a row on a tinted card. */
+  color?: string;
+}
+
+interface ListRowProps
+  extends
+    RowContentProps,
+    Pick<AppPressableProps, "onPress" | "role" | "aria-checked" | "aria-expanded"> {
+  /** The accessible name; defaults to `title` and `subtitle`. */
+  label?: string;
+  trailingIcon?: IconName | null;
+}
+
+export function RowContent({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  color,
+}: RowContentProps): ReactNode {
+  return (
+    <Row gap="md">
+      {leading}
+      <Column isFlexible>
+        <AppText variant="bodyStrong" color={color}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="secondary" color={color}>
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  color,
+  label,
+  trailingIcon = "chevron-right",
+  ...pressableProps
+}: ListRowProps): ReactNode {
+  const { colors } = useTheme();
+  const defaultLabel = subtitle === undefined ? title : `${title}, ${subtitle}`;
+  return (
+    <AppPressable label={label ?? defaultLabel} {...pressableProps}>
+      <RowContent
+        title={title}
+        subtitle={subtitle}
+        leading={leading}
+        color={color}
+        trailing={
+          <>
+            {trailing}
+            {trailingIcon && <Icon name={trailingIcon} color={color ?? colors.textMuted} />}
+          </>
+        }
+      />
+    </AppPressable>
+  );
+}

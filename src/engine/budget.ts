@@ -1,6 +1,7 @@
 import { sumValues } from "@/model/collections";
 import type { Profile, StudentPlan } from "@/model/plan";
 import type { BudgetCost, CostCategory, RuleSet } from "@/model/ruleSet/schema";
+import { formatMoney } from "@/model/text";
 import { getTargets } from "./targets";
 import type { Target } from "./targets";
 
@@ -56,4 +57,9 @@ export function assessBudget(plan: StudentPlan, ruleSet: RuleSet): BudgetFit {
 
 export function sumCategoryCosts({ costs }: BudgetFit, category: CostCategory): number {
   return sumValues(costs.filter((cost) => cost.category === category).map((cost) => cost.GBP));
+}
+
+export function describeBudgetFit({ shortfallGBP }: BudgetFit): string {
+  if (shortfallGBP === 0) return "Exactly on budget";
+  return `${shortfallGBP > 0 ? "Over" : "Within"} budget by ${formatMoney(Math.abs(shortfallGBP))}`;
 }

@@ -1,0 +1,52 @@
+import { useState } from "react";
+import type { ReactNode } from "react";
+import { ruleSet } from "@/data/ruleSet";
+import { getMissingSubjects } from "@/engine/gates/checkSubjects";
+import type { TierCheck } from "@/engine/gates/checkSubjects";
+import type { StudentSubjects } from "@/engine/gates/studentSubjects";
+import { getEffectiveGate } from "@/engine/gates/subjectGate";
+import { describeGate, describeTierCheck } from "@/engine/wording/subjectPhrases";
+import { formatAreaAndTier } from "@/model/labels";
+import type { KeySubject } from "@/model/subjects";
+import { AppText } from "@/ui/AppText";
+import { RowContent } from "@/ui/ListRow";
+import { Notice } from "@/ui/Notice";
+import { Sheet } from "@/ui/sheets/Sheet";
+import { openSubject } from "../navigation";
+import { getStatusVisual } from "../visuals";
+import { SubjectLinks } from "./SubjectLinks";
+
+interface TierSheetProps {
+  /** Undefined closes the sheet. */
+  check: TierCheck | undefined;
+  student: StudentSubjects;
+  onClose: () => void;
+}
+
+/** Explains the status of one tier. */
+export function TierSheet({ check: openCheck, student, onClose }: TierSheetProps): ReactNode {
+  // The last check stays visible during the closing animation.
+  const [check, setCheck] = useState(openCheck);
+  if (openCheck && openCheck !== check) setCheck(openCheck);
+  if (!check) return null;
+
+  function handleOpenSubject(subject: KeySubject): void {
+    onClose();
+    openSubject(subject);
+  }
+
+  const { label, tone, icon } = getStatusVisual(check.status);
+  return (
+    <Sheet isOpen={openCheck !== undefined} title={formatAreaAndTier(check)} onClose={onClose}>
+      <Notice tone={tone} icon={icon} title={label} message={describeTierCheck(check)} />
+      <RowContent
+        title="What this tier asks for"
+        subtitle={describeGate(getEffectiveGate(check, student, ruleSet))}
+      />
+      <SubjectLinks subjects={getMissingSubjects(check)} onOpen={handleOpenSubject} />
+      <AppText variant="caption">
+        This is Waypost’s rule of thumb. Each course page decides.
+      </AppText>
+    </Sheet>
+  );
+}

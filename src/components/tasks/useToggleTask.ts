@@ -1,0 +1,25 @@
+import type { Task } from "@/model/plan";
+import { useServices } from "@/services/ServicesContext";
+import { useActions } from "@/state/hooks";
+import { useShowToast } from "@/ui/toast/OverlayContext";
+import { useWrite } from "../feedback/useWrite";
+
+/** Returns a function that completes an open task or reopens a done one, and offers Undo. */
+export function useToggleTask(): (task: Task) => Promise<void> {
+  const { playCompletionHaptic } = useServices();
+  const { setTaskStatus } = useActions();
+  const runWrite = useWrite();
+  const showToast = useShowToast();
+
+  return async (task) => {
+    const isCompleting = task.status === "OPEN";
+    const isWritten = await runWrite(() => setTaskStatus(task, isCompleting ? "DONE" : "OPEN"));
+    if (!isWritten) return;
+
+    showToast(
+      isCompleting ? "Task done" : "Task reopened",
+      () => void runWrite(() => setTaskStatus(task, task.status)),
+    );
+    if (isCompleting) await playCompletionHaptic();
+  };
+}

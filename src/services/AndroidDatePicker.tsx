@@ -1,0 +1,32 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { parseISO } from "date-fns/parseISO";
+import { useEffect, useEffectEvent } from "react";
+import { toCalendarDate } from "@/model/dates";
+import type { DatePickerProps } from "./Services";
+
+/** Opens the system dialog imperatively, because the component form reopens it on each render. */
+export function AndroidDatePicker({
+  isOpen,
+  value,
+  minimumDate,
+  maximumDate,
+  onSelect,
+  onClose,
+}: DatePickerProps): null {
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      mode: "date",
+      value: parseISO(value),
+      minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
+      maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
+      onValueChange: (_event, date) => onSelect(toCalendarDate(date)),
+      onDismiss: onClose,
+    });
+  });
+
+  useEffect(() => {
+    if (isOpen) openDialog();
+  }, [isOpen]);
+
+  return null;
+}

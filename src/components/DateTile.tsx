@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatDate } from "@/model/dates";
+import { formatDate, getCalendarYear } from "@/model/dates";
 import type { CalendarDate } from "@/model/dates";
+import { useToday } from "@/state/hooks";
 import { AppText } from "@/ui/AppText";
 import { useTheme } from "@/ui/theme/ThemeContext";
 import { RADIUS, SIZE, SPACING } from "@/ui/theme/tokens";
@@ -14,15 +15,22 @@ export function DateTile({
   isHighlighted: boolean;
 }): ReactNode {
   const { colors } = useTheme();
+  const currentYear = getCalendarYear(useToday());
+  const year = getCalendarYear(date);
   const color = isHighlighted ? colors.onPrimary : undefined;
   return (
-    <View style={[styles.tile, isHighlighted && { backgroundColor: colors.primary }]}>
+    <View accessible style={[styles.tile, isHighlighted && { backgroundColor: colors.primary }]}>
       <AppText variant="heading" role="none" color={color}>
         {formatDate(date, "day")}
       </AppText>
       <AppText variant="caption" color={color}>
         {formatDate(date, "month")}
       </AppText>
+      {year !== currentYear && (
+        <AppText variant="caption" color={color}>
+          {year}
+        </AppText>
+      )}
     </View>
   );
 }

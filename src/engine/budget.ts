@@ -1,4 +1,5 @@
 import { sumValues } from "@/model/collections";
+import { formatAreaAndTier } from "@/model/labels";
 import type { Profile, StudentPlan } from "@/model/plan";
 import type { BudgetCost, CostCategory, RuleSet } from "@/model/ruleSet/schema";
 import { formatMoney } from "@/model/text";
@@ -26,7 +27,7 @@ function estimateCost(target: Target, applicableCosts: BudgetCost[]): CostEstima
 }
 
 /** An entry without `feeStatus` applies to every profile. */
-export function filterByFeeStatus<Entry extends Partial<Pick<Profile, "feeStatus">>>(
+function filterByFeeStatus<Entry extends Partial<Pick<Profile, "feeStatus">>>(
   entries: Entry[],
   profile: Profile,
 ): Entry[] {
@@ -62,4 +63,19 @@ export function sumCategoryCosts({ costs }: BudgetFit, category: CostCategory): 
 export function describeBudgetFit({ shortfallGBP }: BudgetFit): string {
   if (shortfallGBP === 0) return "Exactly on budget";
   return `${shortfallGBP > 0 ? "Over" : "Within"} budget by ${formatMoney(Math.abs(shortfallGBP))}`;
+}
+
+export function getBudgetAssumptions(
+  { target, isBandMidpoint }: BudgetFit,
+  profile: Profile,
+  ruleSet: RuleSet,
+): string[] {
+  const basis = target.course ? `your dearest course, ${target.course.name}` : "a typical course";
+  return [
+    `The estimate is for ${basis} (${formatAreaAndTier(target)}).`,
+    ...(isBandMidpoint
+      ? ["You haven’t entered an exact budget, so the middle of your band is used."]
+      : []),
+    ...filterByFeeStatus(ruleSet.budgetAssumptions, profile).map(({ text }) => text),
+  ];
 }

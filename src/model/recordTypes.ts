@@ -1,6 +1,6 @@
 import { MAX_RECORD_COUNTS } from "./limits";
-import type { RecordType } from "./plan";
-import { formatCount } from "./text";
+import type { RecordType, StudentPlan } from "./plan";
+import { formatCount, formatList } from "./text";
 
 export const RECORD_TYPES = ["courses", "tasks", "milestones", "evidenceItems"] as const;
 
@@ -18,4 +18,12 @@ export const CHILD_TYPE_NOUNS: Record<ChildType, string> = {
 
 export function describeRecordLimit(recordType: RecordType): string {
   return `A profile holds at most ${formatCount(MAX_RECORD_COUNTS[recordType], CHILD_TYPE_NOUNS[recordType])}.`;
+}
+
+/** Formats "3 subjects, 1 course and 8 tasks", omitting empty lists. */
+export function describeRecordCounts(plan: StudentPlan): string {
+  const counts = CHILD_TYPES.filter((childType) => plan[childType].length > 0).map((childType) =>
+    formatCount(plan[childType].length, CHILD_TYPE_NOUNS[childType]),
+  );
+  return formatList(counts) || "an empty profile";
 }

@@ -6,10 +6,13 @@ import { Column, Row } from "./Flex";
 import { Icon } from "./Icon";
 import type { IconName } from "./Icon";
 import { useTheme } from "./theme/ThemeContext";
+import { SPACING } from "./theme/tokens";
 
 interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** Wrapped beneath the text. */
+  badges?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Overrides the text colours, for a row on a tinted card. */
@@ -28,6 +31,7 @@ interface ListRowProps
 export function RowContent({
   title,
   subtitle,
+  badges,
   leading,
   trailing,
   color,
@@ -44,6 +48,11 @@ export function RowContent({
             {subtitle}
           </AppText>
         )}
+        {badges && (
+          <Row gap="xs" canWrap style={{ marginTop: SPACING.xs }}>
+            {badges}
+          </Row>
+        )}
       </Column>
       {trailing}
     </Row>
@@ -53,6 +62,7 @@ export function RowContent({
 export function ListRow({
   title,
   subtitle,
+  badges,
   leading,
   trailing,
   color,
@@ -67,6 +77,7 @@ export function ListRow({
       <RowContent
         title={title}
         subtitle={subtitle}
+        badges={badges}
         leading={leading}
         color={color}
         trailing={

@@ -18,6 +18,8 @@ interface FormLayoutProps<Values extends FieldValues, Output> {
   onSave: (output: Output) => Promise<void>;
   onExit?: () => void;
   deletion?: Deletion;
+  /** True when the default values of `form` are themselves unsaved. */
+  hasUnsavedDefaults?: boolean;
   canGoBack?: boolean;
   children: ReactNode;
 }
@@ -29,12 +31,13 @@ export function FormLayout<Values extends FieldValues, Output>({
   onSave,
   onExit = navigateBack,
   deletion,
+  hasUnsavedDefaults = false,
   canGoBack,
   children,
 }: FormLayoutProps<Values, Output>): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
   const { writeAndExit, isDiscardPending, confirmDiscard, cancelDiscard } = useFormExit(
-    isDirty,
+    isDirty || hasUnsavedDefaults,
     onExit,
   );
   const handleSave = form.handleSubmit((output) => writeAndExit(() => onSave(output)));

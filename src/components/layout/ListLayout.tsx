@@ -1,3 +1,5 @@
+import { useScrollToTop } from "expo-router";
+import { useRef } from "react";
 import type { ReactElement, ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { Column } from "@/ui/Flex";
@@ -24,8 +26,11 @@ export function ListLayout<Item extends { id: string }>({
   header,
   footer,
 }: ListLayoutProps<Item>): ReactNode {
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
   return (
     <FlatList
+      ref={listRef}
       data={items}
       renderItem={({ item, index }) => renderItem(item, index)}
       initialNumToRender={initialItemCount}

@@ -1,3 +1,5 @@
+import { useScrollToTop } from "expo-router";
+import { useRef } from "react";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { Column } from "@/ui/Flex";
@@ -12,8 +14,11 @@ export interface ScreenLayoutProps {
 }
 
 export function ScrollContent({ children }: { children: ReactNode }): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <ScrollView
+      ref={scrollRef}
       contentContainerStyle={[layoutStyles.column, layoutStyles.content, layoutStyles.spaced]}
     >
       {children}

@@ -3,6 +3,7 @@ import { isKeySubject } from "@/model/subjects";
 import type { KeySubject, Subject } from "@/model/subjects";
 import { Button } from "@/ui/Button";
 import { Row } from "@/ui/Flex";
+import { SPACING } from "@/ui/theme/tokens";
 import { openSubject } from "../navigation";
 import { getSubjectVisual } from "../visuals";
 
@@ -16,7 +17,7 @@ export function SubjectLinks({ subjects, onOpen = openSubject }: SubjectLinksPro
   return subjects.filter(isKeySubject).map((subject) => {
     const { label, icon } = getSubjectVisual(subject);
     return (
-      <Row key={subject}>
+      <Row key={subject} style={{ marginVertical: -SPACING.xs }}>
         <Button
           label={`Why ${label} matters`}
           icon={icon}

@@ -1,9 +1,8 @@
-import { useState } from "react";
 import type { ReactNode } from "react";
 import { ruleSet } from "@/data/ruleSet";
-import { getMissingSubjects } from "@/engine/gates/checkSubjects";
-import type { TierCheck } from "@/engine/gates/checkSubjects";
+import { checkTier, getMissingSubjects } from "@/engine/gates/checkSubjects";
 import type { StudentSubjects } from "@/engine/gates/studentSubjects";
+import type { AreaTier } from "@/engine/gates/subjectGate";
 import { getEffectiveGate } from "@/engine/gates/subjectGate";
 import { describeGate, describeTierCheck } from "@/engine/wording/subjectPhrases";
 import { formatAreaAndTier } from "@/model/labels";
@@ -12,32 +11,32 @@ import { AppText } from "@/ui/AppText";
 import { RowContent } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { Sheet } from "@/ui/sheets/Sheet";
+import { useLastDefinedValue } from "@/ui/sheets/useLastDefinedValue";
 import { openSubject } from "../navigation";
 import { getStatusVisual } from "../visuals";
 import { SubjectLinks } from "./SubjectLinks";
 
 interface TierSheetProps {
   /** Undefined closes the sheet. */
-  check: TierCheck | undefined;
+  areaTier: AreaTier | undefined;
   student: StudentSubjects;
   onClose: () => void;
 }
 
 /** Explains the status of one tier. */
-export function TierSheet({ check: openCheck, student, onClose }: TierSheetProps): ReactNode {
-  // The last check stays visible during the closing animation.
-  const [check, setCheck] = useState(openCheck);
-  if (openCheck && openCheck !== check) setCheck(openCheck);
-  if (!check) return null;
+export function TierSheet({ areaTier, student, onClose }: TierSheetProps): ReactNode {
+  const visibleTier = useLastDefinedValue(areaTier);
+  if (!visibleTier) return null;
 
   function handleOpenSubject(subject: KeySubject): void {
     onClose();
     openSubject(subject);
   }
 
+  const check = checkTier(visibleTier, student, ruleSet);
   const { label, tone, icon } = getStatusVisual(check.status);
   return (
-    <Sheet isOpen={openCheck !== undefined} title={formatAreaAndTier(check)} onClose={onClose}>
+    <Sheet isOpen={areaTier !== undefined} title={formatAreaAndTier(check)} onClose={onClose}>
       <Notice tone={tone} icon={icon} title={label} message={describeTierCheck(check)} />
       <RowContent
         title="What this tier asks for"

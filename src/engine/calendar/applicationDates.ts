@@ -1,3 +1,4 @@
+import type { CalendarDate } from "@/model/dates";
 import type { Area, Tier } from "@/model/enums";
 import type { TestSitting } from "@/model/ruleSet/calendar";
 import type { RuleSet } from "@/model/ruleSet/schema";
@@ -69,4 +70,12 @@ export function getTestBookings(
       return { testName: test.name, sitting, closingDate, targets, areaTiers };
     }),
   );
+}
+
+export function hasSubmissionOpened(
+  entryYear: number,
+  { ucasDates }: RuleSet,
+  today: CalendarDate,
+): boolean {
+  return today >= resolveDate(ucasDates.submissionOpens, entryYear).date;
 }

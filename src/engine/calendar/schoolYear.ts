@@ -14,3 +14,7 @@ export function getSchoolYear(date: CalendarDate, entryYear: number): SchoolYear
 export function isEntryYearArchived(entryYear: number, today: CalendarDate): boolean {
   return entryYear < getCalendarYear(today);
 }
+
+export function isTooLateToStartSubject(schoolYear: SchoolYear): boolean {
+  return schoolYear === "YEAR_13" || schoolYear === "AFTER_YEAR_13";
+}

@@ -22,7 +22,7 @@ function formatItem(item: EvidenceItem, reflectionPrompt: string): string {
 
 /** Formats the evidence as plain text under the official questions, with gaps in square brackets. */
 export function formatStatementOutline(
-  { profile, evidenceItems }: StudentPlan,
+  { profile, evidenceItems }: Pick<StudentPlan, "profile" | "evidenceItems">,
   ruleSet: RuleSet,
 ): string {
   const paragraphs = [

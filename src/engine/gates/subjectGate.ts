@@ -1,6 +1,8 @@
+import { getUniqueValues } from "@/model/collections";
 import type { Area, Tier } from "@/model/enums";
 import type { CourseTarget } from "@/model/plan";
 import type { RuleSet, SubjectGate } from "@/model/ruleSet/schema";
+import type { Subject } from "@/model/subjects";
 import { canWaiveSubject } from "./studentSubjects";
 import type { StudentSubjects } from "./studentSubjects";
 
@@ -35,4 +37,10 @@ export function getEffectiveGate(
     }
   }
   return lists;
+}
+
+/** Lists every subject that `lists` require, accept or prefer. */
+export function getListedSubjects(lists: SubjectLists[]): Subject[] {
+  const required = lists.flatMap((list) => list.requiredSubjects).flatMap(({ anyOf }) => anyOf);
+  return getUniqueValues([...required, ...lists.flatMap((list) => list.preferredSubjects)]);
 }

@@ -80,3 +80,20 @@ export function isUnblocked({ before, after }: StatusChange): boolean {
 export function isNewlyBlocked({ before, after }: StatusChange): boolean {
   return before.status !== "BLOCKED" && after.status === "BLOCKED";
 }
+
+interface TierTransition {
+  before: CourseStatus;
+  after: CourseStatus;
+  tiers: TierCheck[];
+}
+
+/** Merges the tiers of an area that make the same transition. */
+export function groupTierChanges(changes: Change<TierCheck>[]): TierTransition[] {
+  const transitions = new Map<string, TierTransition>();
+  for (const { before, after } of changes) {
+    const key = `${after.area}:${before.status}:${after.status}`;
+    const tiers = [...(transitions.get(key)?.tiers ?? []), after];
+    transitions.set(key, { before: before.status, after: after.status, tiers });
+  }
+  return [...transitions.values()];
+}

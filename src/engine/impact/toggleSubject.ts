@@ -14,26 +14,26 @@ import type { SubjectImpact } from "./subjectImpact";
 /** `courses` and `tiers` hold only the entries that the toggle affects. */
 export interface SubjectToggle extends OutcomeComparison {
   rows: SubjectRow[];
-  /** Set when the toggle also changes a second subject. */
-  dependencyNote?: string;
+  /** Sentences about consequences that the lists do not show. */
+  notes: string[];
 }
 
 /** Further Maths requires Maths, so toggling one can toggle the other. */
 function toggleRows(
   { subject, enrolment }: SubjectImpact,
   savedRows: SubjectRow[],
-): Pick<SubjectToggle, "rows" | "dependencyNote"> {
+): Pick<SubjectToggle, "rows" | "notes"> {
   const rows =
     enrolment === "TAKING" ? removeSubject(savedRows, subject) : addFullSubject(savedRows, subject);
-  if (!hasSubject(rows, "FURTHER_MATHS") || hasSubject(rows, "MATHS")) return { rows };
+  if (!hasSubject(rows, "FURTHER_MATHS") || hasSubject(rows, "MATHS")) return { rows, notes: [] };
   return subject === "MATHS"
     ? {
         rows: removeSubject(rows, "FURTHER_MATHS"),
-        dependencyNote: "Further Maths needs Maths, so this drops both.",
+        notes: ["Further Maths needs Maths, so this drops both."],
       }
     : {
         rows: addFullSubject(rows, "MATHS"),
-        dependencyNote: "Further Maths needs Maths, so this adds both.",
+        notes: ["Further Maths needs Maths, so this adds both."],
       };
 }
 
@@ -43,19 +43,24 @@ export function evaluateSubjectToggle(
   plan: StudentPlan,
   ruleSet: RuleSet,
 ): SubjectToggle {
-  const toggle = toggleRows(impact, plan.subjects);
-  const { courses, tiers } = compareOutcomes(
-    getSubjectOutcome(plan.subjects, plan, ruleSet),
-    getSubjectOutcome(toggle.rows, plan, ruleSet),
+  const { rows, notes } = toggleRows(impact, plan.subjects);
+  const outcome = getSubjectOutcome(rows, plan, ruleSet);
+  const comparison = compareOutcomes(getSubjectOutcome(plan.subjects, plan, ruleSet), outcome);
+  // A course that stays blocked is listed when the subject is one of several that it lacks.
+  const courses = comparison.courses.filter(
+    (change) =>
+      isChanged(change) ||
+      isSubjectRequired(change.before.subjects, impact.subject) ||
+      isSubjectRequired(change.after.subjects, impact.subject),
   );
-  return {
-    ...toggle,
-    // A course that stays blocked is listed when the subject is one of several that it lacks.
-    courses: courses.filter(
-      (change) => isChanged(change) || isSubjectRequired(change.before.subjects, impact.subject),
-    ),
-    tiers: tiers.filter(isChanged),
-  };
+  const tiers = comparison.tiers.filter(isChanged);
+
+  if (courses.length === 0 && tiers.length === 0)
+    notes.push("On its own, this would change no course or tier.");
+  if (outcome.student.counted.length < ruleSet.thresholds.countedSubjectMinimum) {
+    notes.push("You would need another subject, as most offers are for three A-levels.");
+  }
+  return { rows, notes, courses, tiers };
 }
 
 /** States in a few words why a course is not open after a change. */

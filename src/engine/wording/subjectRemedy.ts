@@ -5,6 +5,7 @@ import type { Risk } from "@/model/risk";
 import type { RuleSet } from "@/model/ruleSet/schema";
 import { SUBJECT_LABELS, isKeySubject } from "@/model/subjects";
 import type { Subject } from "@/model/subjects";
+import { isTooLateToStartSubject } from "../calendar/schoolYear";
 import type { Facts } from "../facts";
 import { getAbsenceReason } from "../gates/studentSubjects";
 
@@ -34,7 +35,7 @@ function getFirstStep(
       taskTitle: `Ask school about continuing ${subjectName}`,
     };
   }
-  if (schoolYear === "YEAR_13" || schoolYear === "AFTER_YEAR_13") {
+  if (isTooLateToStartSubject(schoolYear)) {
     return {
       remedy: `It is late to start ${subjectPhrase}, so look at related degrees, a foundation year or an extra year of study.`,
       taskTitle: `Find routes that don’t need ${subjectPhrase}`,
@@ -101,8 +102,7 @@ export function getPreferredSubjectRemedy(input: RemedyInput, facts: Facts): Rem
       taskTitle: `Ask your referee to say that ${subjectList} isn’t taught`,
     };
   }
-  if (schoolYear === "BEFORE_YEAR_12" || schoolYear === "YEAR_12")
-    return getSubjectRemedy(input, facts);
+  if (!isTooLateToStartSubject(schoolYear)) return getSubjectRemedy(input, facts);
   return {
     remedy: `Ask admissions how they view applicants without A-level ${subjectList}, and show related work in your statement. ${describeException(input, ruleSet)}`,
     taskTitle: `Ask admissions about applying without ${subjectList}`,

@@ -2,6 +2,8 @@ import { router } from "expo-router";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { layoutStyles } from "@/components/layout/layoutStyles";
+import { ProfileList } from "@/components/ProfileList";
 import { usePlanProperty } from "@/state/hooks";
 import { AppPressable } from "@/ui/AppPressable";
 import { AppText } from "@/ui/AppText";
@@ -12,8 +14,6 @@ import { Logo } from "@/ui/illustrations/Signpost";
 import { Sheet } from "@/ui/sheets/Sheet";
 import { useTheme } from "@/ui/theme/ThemeContext";
 import { RADIUS, SPACING } from "@/ui/theme/tokens";
-import { ProfileList } from "../ProfileList";
-import { layoutStyles } from "./layoutStyles";
 
 export function TabHeader(): ReactNode {
   const { colors } = useTheme();

@@ -1,0 +1,1 @@
+export { RisksScreen as default } from "@/screens/risks/RisksScreen";

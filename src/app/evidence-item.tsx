@@ -1,0 +1,1 @@
+export { EvidenceFormScreen as default } from "@/screens/evidence/EvidenceFormScreen";

@@ -1,0 +1,1 @@
+export { MilestoneFormScreen as default } from "@/screens/timeline/MilestoneFormScreen";

@@ -1,0 +1,1 @@
+export { RiskDetailScreen as default } from "@/screens/risks/RiskDetailScreen";

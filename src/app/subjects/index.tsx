@@ -1,0 +1,1 @@
+export { SubjectsImpactScreen as default } from "@/screens/subjects/SubjectsImpactScreen";

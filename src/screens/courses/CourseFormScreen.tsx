@@ -1,0 +1,53 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { FormLayout } from "@/components/forms/FormLayout";
+import { RecordEditor } from "@/components/forms/RecordEditor";
+import type { RecordFormProps } from "@/components/forms/RecordEditor";
+import type { CourseTarget } from "@/model/plan";
+import { usePlanProperty } from "@/state/hooks";
+import { CourseDetailsSection } from "./CourseDetailsSection";
+import { courseFormSchema } from "./courseFormSchema";
+import { CourseSubjectsSection } from "./CourseSubjectsSection";
+
+function CourseForm({
+  record,
+  identity,
+  onSave,
+  deletion,
+}: RecordFormProps<CourseTarget>): ReactNode {
+  const { targetArea } = usePlanProperty("profile");
+  const defaultValues: CourseTarget = record ?? {
+    ...identity,
+    name: "",
+    area: targetArea,
+    tier: "SELECTIVE",
+    typicalOffer: "",
+    requiredSubjects: [],
+    preferredSubjects: [],
+    isVerified: false,
+    hasEarlyDeadline: false,
+  };
+  const form = useForm({ defaultValues, resolver: valibotResolver(courseFormSchema) });
+  const confirmation = {
+    title: "Delete this course?",
+    message: `${defaultValues.name} and its risks will be removed. Your tasks stay.`,
+  };
+
+  return (
+    <FormLayout
+      title={record ? "Edit course" : "New course"}
+      form={form}
+      saveLabel="Save course"
+      onSave={onSave}
+      deletion={deletion && { ...deletion, confirmation }}
+    >
+      <CourseDetailsSection control={form.control} />
+      <CourseSubjectsSection control={form.control} />
+    </FormLayout>
+  );
+}
+
+export function CourseFormScreen(): ReactNode {
+  return <RecordEditor recordType="courses" Form={CourseForm} />;
+}

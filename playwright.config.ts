@@ -17,17 +17,24 @@ export default defineConfig({
     actionTimeout: 15_000,
     permissions: ["clipboard-read", "clipboard-write"],
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium", { nothrow: true }) ?? undefined,
+      executablePath:
+        process.env.CHROMIUM_PATH ?? which.sync("chromium", { nothrow: true }) ?? undefined,
     },
   },
   webServer: {
-    command: "serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:4173",
+    command:
+      "serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:4173",
     env: { NO_UPDATE_CHECK: "1" },
     url: PREVIEW_URL,
   },
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
-    { name: "screenshots", testDir: "e2e", testMatch: "screenshots.ts", use: { deviceScaleFactor: 2 } },
+    {
+      name: "screenshots",
+      testDir: "e2e",
+      testMatch: "screenshots.ts",
+      use: { deviceScaleFactor: 2 },
+    },
     { name: "bench", testDir: "bench", testMatch: "screens.ts", timeout: 600_000 },
   ],
 });

@@ -3,7 +3,11 @@ import type { Page } from "@playwright/test";
 
 type Role = Parameters<Page["getByRole"]>[0];
 
-export async function pressControl(page: Page, name: string | RegExp, role: Role = "button"): Promise<void> {
+export async function pressControl(
+  page: Page,
+  name: string | RegExp,
+  role: Role = "button",
+): Promise<void> {
   await page.getByRole(role, { name, exact: true }).click();
 }
 

@@ -45,14 +45,26 @@ const ROWS_BY_SCENARIO: Record<string, StateRow[]> = {
     ["tier-reason", "/courses", "What this tier asks for", /^Top-selective/],
     ["course-new", "/course", "New course"],
     ["course-edit", "/course?id=bristol", "Edit course"],
-    ["course-errors", "/course", "Enter a name", createFillStep("Typical offer", "38 IB"), "Save course"],
+    [
+      "course-errors",
+      "/course",
+      "Enter a name",
+      createFillStep("Typical offer", "38 IB"),
+      "Save course",
+    ],
     ["course-requirement", "/course?id=bristol", "Minimum grade", /^Physics, Chemistry/],
     ["course-delete", "/course?id=bristol", "Delete this course?", "Delete course"],
     ["subjects", "/subjects", "Subjects impact"],
     ["further-maths", "/subjects/FURTHER_MATHS", "If you added it"],
     ["maths", "/subjects/MATHS", "If you dropped it"],
     ["what-if", "/subjects/what-if", "With your saved subjects"],
-    ["what-if-swap", "/subjects/what-if", "Swapping Chemistry", /^Adding Further/, "Remove Chemistry"],
+    [
+      "what-if-swap",
+      "/subjects/what-if",
+      "Swapping Chemistry",
+      /^Adding Further/,
+      "Remove Chemistry",
+    ],
     ["what-if-error", "/subjects/what-if", "at least 3 subjects", "Remove Physics"],
     ["timeline", "/timeline", "Year 12"],
     ["timeline-expanded", "/timeline", "No cash-in", /timing points$/, /past$/],
@@ -63,18 +75,45 @@ const ROWS_BY_SCENARIO: Record<string, StateRow[]> = {
     ["task-risk-cleared", "/task?id=funding", "Risk cleared"],
     ["task-errors", "/task", "Say what needs doing.", "Save task"],
     ["task-date", "/task", "Use this date", /^Due/],
-    ["task-discard", "/tasks", "Discard your changes?", "Add a task", createFillStep("What needs doing?", "Call"), "Back"],
+    [
+      "task-discard",
+      "/tasks",
+      "Discard your changes?",
+      "Add a task",
+      createFillStep("What needs doing?", "Call"),
+      "Back",
+    ],
     ["task-undo", "/tasks", "Task deleted", /^Email the exam centre/, "Delete task"],
     ["evidence", "/evidence", "1 of 3 questions covered"],
     ["evidence-edit", "/evidence-item?id=bridge", "Edit evidence"],
-    ["evidence-errors", "/evidence-item", "over the limit", createFillStep("Reflection", "Too long. ".repeat(52)), "Save evidence"],
+    [
+      "evidence-errors",
+      "/evidence-item",
+      "over the limit",
+      createFillStep("Reflection", "Too long. ".repeat(52)),
+      "Save evidence",
+    ],
     ["budget", "/budget", "Within budget"],
     ["profile-edit", "/profile/edit", "Edit profile"],
     ["settings", "/settings", "Waypost sends nothing"],
     ["profile-delete", "/settings", "Type Maya to confirm", /^Delete Maya/],
     ["import", "/import", "Exported text"],
-    ["import-error", "/import", "cut short", createFillStep("Exported text", '{"format":'), "Import profile"],
-    ["import-conflict", "/settings", "Keep both", "Export to clipboard", "Import a profile", pasteExport, "Import profile"],
+    [
+      "import-error",
+      "/import",
+      "cut short",
+      createFillStep("Exported text", '{"format":'),
+      "Import profile",
+    ],
+    [
+      "import-conflict",
+      "/settings",
+      "Keep both",
+      "Export to clipboard",
+      "Import a profile",
+      pasteExport,
+      "Import profile",
+    ],
     ["not-found", "/unknown", "This page isn’t here"],
   ],
   "year-11": [
@@ -125,7 +164,13 @@ const ROWS_BY_SCENARIO: Record<string, StateRow[]> = {
   ],
   "course-limit": [["course", "/course", "No room for another course"]],
   "write-failure": [
-    ["task", "/task", NOT_SAVED, createFillStep("What needs doing?", "Ask for grades"), "Save task"],
+    [
+      "task",
+      "/task",
+      NOT_SAVED,
+      createFillStep("What needs doing?", "Ask for grades"),
+      "Save task",
+    ],
     ["profile", "/profile/edit", NOT_SAVED, "Save profile"],
     ["sheet", "/", NOT_SAVED, /^Switch profile/, (page) => pressControl(page, /^Maya/, "radio")],
   ],
@@ -135,11 +180,21 @@ const ROWS_BY_SCENARIO: Record<string, StateRow[]> = {
   "render-error": [["error", "/", "Something went wrong"]],
 };
 
-export const SCREEN_STATES: ScreenState[] = Object.entries(ROWS_BY_SCENARIO).flatMap(([scenario, rows]) =>
-  rows.map(([name, path, expectedText, ...steps]) => ({ name: `${scenario}-${name}`, scenario, path, expectedText, steps })),
+export const SCREEN_STATES: ScreenState[] = Object.entries(ROWS_BY_SCENARIO).flatMap(
+  ([scenario, rows]) =>
+    rows.map(([name, path, expectedText, ...steps]) => ({
+      name: `${scenario}-${name}`,
+      scenario,
+      path,
+      expectedText,
+      steps,
+    })),
 );
 
-export async function openScreenState(page: Page, { scenario, path, steps, expectedText }: ScreenState): Promise<void> {
+export async function openScreenState(
+  page: Page,
+  { scenario, path, steps, expectedText }: ScreenState,
+): Promise<void> {
   await openScenario(page, scenario, path);
   for (const step of steps) {
     await (typeof step === "function" ? step(page) : pressControl(page, step));

@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.card,
   },
   last: {
+    overflow: "hidden",
     paddingBottom: SPACING.xs,
     marginBottom: SPACING.md,
     borderBottomLeftRadius: RADIUS.card,

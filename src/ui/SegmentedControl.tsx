@@ -4,6 +4,11 @@ import { Chip } from "./Chip";
 import { Row } from "./Flex";
 import type { Option } from "./options";
 import { SPACING } from "./theme/tokens";
+import { useIsCompact } from "./useIsCompact";
+
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+/** The share of the row that is divided equally; the rest absorbs gaps and long labels. */
+const EQUAL_WIDTH_PERCENTAGE = 87;
 
 export interface SegmentedControlProps<Value> {
   label: string;
@@ -19,6 +24,8 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const hasEqualWidths = !useIsCompact() && options.length <= MAX_EQUAL_SEGMENT_COUNT;
+  const equalWidthStyle = { minWidth: `${EQUAL_WIDTH_PERCENTAGE / options.length}%` } as const;
   return (
     <Row role="radiogroup" aria-label={label} gap="xs" align="stretch" canWrap>
       {options.map((option) => (
@@ -27,7 +34,7 @@ export function SegmentedControl<Value>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.segment}
+          style={[styles.segment, hasEqualWidths && equalWidthStyle]}
         />
       ))}
     </Row>

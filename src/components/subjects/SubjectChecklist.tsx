@@ -22,6 +22,7 @@ export function SubjectChecklist({ selectedSubjects, onToggle }: SubjectChecklis
     <>
       <TextField
         label="Search subjects"
+        placeholder="For example, History"
         value={query}
         onChange={setQuery}
         autoCorrect={false}

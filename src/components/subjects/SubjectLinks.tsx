@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
-import { isKeySubject } from "@/model/subjects";
+import { SUBJECT_LABELS, isKeySubject } from "@/model/subjects";
 import type { KeySubject, Subject } from "@/model/subjects";
-import { Button } from "@/ui/Button";
 import { Row } from "@/ui/Flex";
-import { SPACING } from "@/ui/theme/tokens";
 import { openSubject } from "../navigation";
-import { getSubjectVisual } from "../visuals";
+import { SubjectChip } from "./SubjectChip";
 
 interface SubjectLinksProps {
   subjects: Subject[];
@@ -14,17 +12,19 @@ interface SubjectLinksProps {
 
 /** Links to the page of each key subject in `subjects`. */
 export function SubjectLinks({ subjects, onOpen = openSubject }: SubjectLinksProps): ReactNode {
-  return subjects.filter(isKeySubject).map((subject) => {
-    const { label, icon } = getSubjectVisual(subject);
-    return (
-      <Row key={subject} style={{ marginVertical: -SPACING.xs }}>
-        <Button
-          label={`Why ${label} matters`}
-          icon={icon}
-          variant="link"
+  const keySubjects = subjects.filter(isKeySubject);
+  if (keySubjects.length === 0) return null;
+  return (
+    <Row canWrap>
+      {keySubjects.map((subject) => (
+        <SubjectChip
+          key={subject}
+          subject={subject}
+          text={`Why ${SUBJECT_LABELS[subject]} matters`}
+          trailingIcon="chevron-right"
           onPress={() => onOpen(subject)}
         />
-      </Row>
-    );
-  });
+      ))}
+    </Row>
+  );
 }

@@ -54,6 +54,7 @@ export function TaskRow({ task, ...accessibilityProps }: TaskRowProps): ReactNod
         aria-checked={isDone}
         label={task.title}
         onPress={() => toggleTask(task)}
+        style={styles.checkbox}
       >
         <SelectionMark isSelected={isDone} />
       </AppPressable>
@@ -82,6 +83,7 @@ export function TaskRow({ task, ...accessibilityProps }: TaskRowProps): ReactNod
 }
 
 const styles = StyleSheet.create({
+  checkbox: { alignItems: "flex-start" },
   content: { flex: 1 },
   doneTitle: { textDecorationLine: "line-through" },
 });

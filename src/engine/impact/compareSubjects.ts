@@ -87,11 +87,14 @@ interface TierTransition {
   tiers: TierCheck[];
 }
 
-/** Merges the tiers of an area that make the same transition. */
-export function groupTierChanges(changes: Change<TierCheck>[]): TierTransition[] {
+/** Merges the tiers that make the same transition. Each of `targetAreas` keeps its own groups. */
+export function groupTierChanges(
+  changes: Change<TierCheck>[],
+  targetAreas: Area[],
+): TierTransition[] {
   const transitions = new Map<string, TierTransition>();
   for (const { before, after } of changes) {
-    const key = `${after.area}:${before.status}:${after.status}`;
+    const key = `${targetAreas.indexOf(after.area)}:${before.status}:${after.status}`;
     const tiers = [...(transitions.get(key)?.tiers ?? []), after];
     transitions.set(key, { before: before.status, after: after.status, tiers });
   }

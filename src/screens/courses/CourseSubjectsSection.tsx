@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useField } from "@/components/forms/useField";
-import { RemovableSubject } from "@/components/subjects/RemovableSubject";
+import { RemovableSubject } from "@/components/subjects/SubjectChip";
 import { SubjectLinks } from "@/components/subjects/SubjectLinks";
 import { SubjectPicker } from "@/components/subjects/SubjectPicker";
 import { ruleSet } from "@/data/ruleSet";
@@ -88,7 +88,7 @@ export function CourseSubjectsSection({ control }: { control: CourseControl }): 
         />
       </Card>
       {keySubjects.length > 0 && (
-        <Card>
+        <Card title="About these subjects">
           <SubjectLinks subjects={keySubjects} />
         </Card>
       )}

@@ -13,7 +13,7 @@ import type { Option } from "@/ui/options";
 import { Sheet } from "@/ui/sheets/Sheet";
 
 const GRADE_OPTIONS: Option<Grade | undefined>[] = [
-  { value: undefined, label: "Not stated" },
+  { value: undefined, label: "Any" },
   ...GRADES.filter((grade) => grade !== "U").map((grade) => ({ value: grade, label: grade })),
 ];
 

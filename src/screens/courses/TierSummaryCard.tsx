@@ -84,6 +84,7 @@ export function TierSummaryCard(): ReactNode {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    minWidth: "30%",
     alignItems: "center",
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,

@@ -14,11 +14,13 @@ import { AppText } from "@/ui/AppText";
 import { Card } from "@/ui/Card";
 import { DividedList } from "@/ui/Divider";
 import { SegmentedField } from "@/ui/fields/SegmentedField";
+import { Column } from "@/ui/Flex";
 import { Icon } from "@/ui/Icon";
 import type { IconName } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { createOptions } from "@/ui/options";
 import { useTheme } from "@/ui/theme/ThemeContext";
+import { SPACING } from "@/ui/theme/tokens";
 import { DeleteProfileButton } from "./DeleteProfileButton";
 import { useExportProfile } from "./useExportProfile";
 
@@ -61,28 +63,30 @@ export function SettingsScreen(): ReactNode {
         <ProfileList />
       </Card>
       <Card>
-        <DividedList>
-          <SettingsRow
-            icon="pencil"
-            title={`Edit ${plan.profile.label}’s profile`}
-            onPress={() => openProfileForm("details")}
-          />
-          <SettingsRow
-            icon="copy"
-            title="Export to clipboard"
-            onPress={() => exportProfile(plan)}
-          />
-          <SettingsRow
-            icon="clipboard-paste"
-            title="Import a profile"
-            onPress={() => router.navigate("/import")}
-          />
-          <SettingsRow
-            icon="shield-check"
-            title="Show the disclaimer"
-            onPress={() => router.navigate("/disclaimer")}
-          />
-        </DividedList>
+        <Column gap="xs" style={{ marginVertical: -SPACING.sm }}>
+          <DividedList>
+            <SettingsRow
+              icon="pencil"
+              title={`Edit ${plan.profile.label}’s profile`}
+              onPress={() => openProfileForm("details")}
+            />
+            <SettingsRow
+              icon="copy"
+              title="Export to clipboard"
+              onPress={() => exportProfile(plan)}
+            />
+            <SettingsRow
+              icon="clipboard-paste"
+              title="Import a profile"
+              onPress={() => router.navigate("/import")}
+            />
+            <SettingsRow
+              icon="shield-check"
+              title="Show the disclaimer"
+              onPress={() => router.navigate("/disclaimer")}
+            />
+          </DividedList>
+        </Column>
       </Card>
       <Card>
         <SegmentedField

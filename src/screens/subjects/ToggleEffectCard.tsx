@@ -22,8 +22,8 @@ export function ToggleEffectCard({ impact }: { impact: SubjectImpact }): ReactNo
       {notes.length > 0 && <AppText variant="secondary">{notes.join(" ")}</AppText>}
       <DividedList>
         {courses.length > 0 && <CourseChangeList changes={courses} />}
-        {groupTierChanges(tiers).map((transition) => {
-          const name = capitalizeText(formatAreaTiers(transition.tiers));
+        {groupTierChanges(tiers, impact.targetAreas).map((transition) => {
+          const name = `${capitalizeText(formatAreaTiers(transition.tiers))} courses`;
           return (
             <StatusChangeRow
               key={name}

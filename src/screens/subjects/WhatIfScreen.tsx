@@ -13,10 +13,10 @@ import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { EqualColumns } from "@/ui/EqualColumns";
 import { CourseChangeList } from "./CourseChangeList";
-import { SubjectChips } from "./SubjectChips";
 import { SuggestionCard } from "./SuggestionCard";
 import { TierChangesCard } from "./TierChangesCard";
 import { TopRiskChange } from "./TopRiskChange";
+import { WhatIfSubjects } from "./WhatIfSubjects";
 
 export function WhatIfScreen(): ReactNode {
   const params = useLocalSearchParams<{ subjects?: string }>();
@@ -48,7 +48,7 @@ export function WhatIfScreen(): ReactNode {
   return (
     <ScreenLayout footer={footer}>
       <ScreenTitle title="Try other subjects" subtitle="Nothing changes until you save it." />
-      <SubjectChips rows={rows} savedRows={plan.subjects} error={error} onChange={setRows} />
+      <WhatIfSubjects rows={rows} savedRows={plan.subjects} error={error} onChange={setRows} />
       {isUnchanged && <SuggestionCard onApply={setRows} />}
       <TierChangesCard whatIf={whatIf} changeDescription={changeDescription} />
       {whatIf.courses.length > 0 && (

@@ -51,7 +51,7 @@ export function TasksScreen(): ReactNode {
     <>
       <ScreenTitle
         title="Tasks"
-        subtitle={hasOpenTasks ? summarizeGroups(groups) : "Nothing to do"}
+        subtitle={hasOpenTasks ? summarizeGroups(groups) : undefined}
         addAction={hasOpenTasks ? addAction : undefined}
       />
       {tasks.length > 0 && (
@@ -66,7 +66,7 @@ export function TasksScreen(): ReactNode {
         <EmptyState
           illustration="checklist"
           title={tasks.length === 0 ? "No tasks yet" : "No open tasks"}
-          message="Add your own, or turn any risk’s remedy into a task."
+          message="Add your own, or start from a risk’s remedy."
           action={{ ...addAction, icon: "plus" }}
         />
       )}

@@ -8,10 +8,11 @@ import { countDaysUntil, formatDate, formatDayOffset } from "@/model/dates";
 import { INDICATIVE_DATE_LABEL, MILESTONE_KIND_LABELS } from "@/model/labels";
 import { capitalizeText } from "@/model/text";
 import { useToday } from "@/state/hooks";
+import { AppPressable } from "@/ui/AppPressable";
 import { AppText } from "@/ui/AppText";
 import { Badge } from "@/ui/Badge";
 import { Column, Row } from "@/ui/Flex";
-import { IconButton } from "@/ui/IconButton";
+import { Icon } from "@/ui/Icon";
 import { useTone } from "@/ui/theme/ThemeContext";
 import type { ToneName } from "@/ui/theme/themes";
 import { RADIUS, SPACING } from "@/ui/theme/tokens";
@@ -37,22 +38,26 @@ export function TimelineRow({
   isNext: boolean;
 }): ReactNode {
   const today = useToday();
-  const highlightColor = useTone("primary").background;
+  const { background, foreground } = useTone("primary");
+  const isEditable = entry.source === "USER";
   const timing = getEntryTiming(entry, today);
   const fill = isNext ? "surface" : "tinted";
   const details = [entry.endDate && `Until ${formatDate(entry.endDate, "dayMonth")}.`, entry.note]
     .filter(Boolean)
     .join(" ");
 
-  return (
+  const content = (
     <Row
       gap="md"
       align="flex-start"
-      style={[styles.row, isNext && { backgroundColor: highlightColor }]}
+      style={[styles.row, isNext && { backgroundColor: background }]}
     >
       <DateTile date={entry.date} isHighlighted={isNext} />
       <Column isFlexible>
-        <AppText variant="bodyStrong">{entry.label}</AppText>
+        <Row isSpaceBetween align="flex-start">
+          <AppText variant="bodyStrong">{entry.label}</AppText>
+          {isEditable && <Icon name="pencil" color={foreground} />}
+        </Row>
         {details !== "" && <AppText variant="secondary">{details}</AppText>}
         <AppText variant="caption">{INDICATIVE_DATE_LABEL}</AppText>
         <Row gap="xs" canWrap style={styles.badges}>
@@ -71,14 +76,16 @@ export function TimelineRow({
           {entry.isEstimated && <Badge label="Estimated date" tone="grey" fill={fill} />}
         </Row>
       </Column>
-      {entry.source === "USER" && (
-        <IconButton
-          icon="pencil"
-          label={`Edit ${entry.label}`}
-          onPress={() => openRecordForm("milestones", entry.id)}
-        />
-      )}
     </Row>
+  );
+  if (!isEditable) return content;
+  return (
+    <AppPressable
+      label={`Edit ${entry.label}, ${formatDate(entry.date)}`}
+      onPress={() => openRecordForm("milestones", entry.id)}
+    >
+      {content}
+    </AppPressable>
   );
 }
 

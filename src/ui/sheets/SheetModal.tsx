@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
   fullHeight: { flexGrow: 1 },
   closing: { pointerEvents: "none" },
   header: { padding: SPACING.xl, paddingBottom: SPACING.md },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.lg },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.lg },
   footer: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
   toast: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { RemovableSubject } from "@/components/subjects/RemovableSubject";
+import { RemovableSubject } from "@/components/subjects/SubjectChip";
 import { SubjectPicker } from "@/components/subjects/SubjectPicker";
 import { useSubjectToggle } from "@/components/subjects/useSubjectToggle";
 import { addFullSubject } from "@/engine/impact/editRows";
@@ -9,14 +9,19 @@ import { Button } from "@/ui/Button";
 import { FieldContainer } from "@/ui/fields/FieldContainer";
 import { Row } from "@/ui/Flex";
 
-interface SubjectChipsProps {
+interface WhatIfSubjectsProps {
   rows: SubjectRow[];
   savedRows: SubjectRow[];
   error: string | undefined;
   onChange: (rows: SubjectRow[]) => void;
 }
 
-export function SubjectChips({ rows, savedRows, error, onChange }: SubjectChipsProps): ReactNode {
+export function WhatIfSubjects({
+  rows,
+  savedRows,
+  error,
+  onChange,
+}: WhatIfSubjectsProps): ReactNode {
   const toggleSubject = useSubjectToggle(rows, savedRows, onChange);
   return (
     <FieldContainer error={error}>

@@ -62,7 +62,7 @@ const SCENARIOS: Record<string, () => PlanRepository> = {
     createRepository([buildEngineerPlan()], [{ key: "tasks", text: '[{"title":"Book' }]),
   // The invalid date throws during rendering, which reaches the root error boundary.
   "render-error": () =>
-    createRepository([buildPlan({ milestones: [buildMilestone({ date: "2027-01-99" })] })]),
+    createRepository([buildPlan({ milestones: [buildMilestone({ date: "2027-01-1x" })] })]),
 };
 
 /** Returns the in-memory repository and the fixed clock of scenario `name`. */

@@ -4,7 +4,6 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { formatISO } from "date-fns/formatISO";
 import { isExists } from "date-fns/isExists";
-import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
 import { formatCount } from "./text";
 
@@ -24,6 +23,11 @@ export function toCalendarDate(instant: Date): CalendarDate {
   return formatISO(instant, { representation: "date" });
 }
 
+/** `new Date(date)` would be midnight UTC, and `parseISO` is slow without a JIT. */
+export function toLocalMidnight(date: CalendarDate): Date {
+  return new Date(getCalendarYear(date), Number(date.slice(5, 7)) - 1, Number(date.slice(8)));
+}
+
 export function isCalendarDate(text: string): boolean {
   const match = /^(\d{4})-(\d{2})-(\d{2})$/.exec(text);
   return match !== null && isExists(Number(match[1]), Number(match[2]) - 1, Number(match[3]));
@@ -34,16 +38,16 @@ export function getCalendarYear(date: CalendarDate): number {
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(parseISO(date), dayCount));
+  return toCalendarDate(addDays(toLocalMidnight(date), dayCount));
 }
 
 export function addCalendarYears(date: CalendarDate, yearCount: number): CalendarDate {
-  return toCalendarDate(addYears(parseISO(date), yearCount));
+  return toCalendarDate(addYears(toLocalMidnight(date), yearCount));
 }
 
 /** Returns a negative count when `date` is before `today`. */
 export function countDaysUntil(date: CalendarDate, today: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(date), parseISO(today));
+  return differenceInCalendarDays(toLocalMidnight(date), toLocalMidnight(today));
 }
 
 export function compareDates(first: CalendarDate, second: CalendarDate): number {
@@ -52,7 +56,7 @@ export function compareDates(first: CalendarDate, second: CalendarDate): number 
 }
 
 export function formatDate(date: CalendarDate, style: keyof typeof DATE_FORMATS = "long"): string {
-  return format(parseISO(date), DATE_FORMATS[style]);
+  return format(toLocalMidnight(date), DATE_FORMATS[style]);
 }
 
 /** Formats `date` as "4 March", with the year when it differs from that of `today`. */

@@ -1,7 +1,6 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { parseISO } from "date-fns/parseISO";
 import { useEffect, useEffectEvent } from "react";
-import { toCalendarDate } from "@/model/dates";
+import { toCalendarDate, toLocalMidnight } from "@/model/dates";
 import type { DatePickerProps } from "./Services";
 
 /** Opens the system dialog imperatively, because the component form reopens it on each render. */
@@ -16,9 +15,9 @@ export function AndroidDatePicker({
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       mode: "date",
-      value: parseISO(value),
-      minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
-      maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
+      value: toLocalMidnight(value),
+      minimumDate: minimumDate ? toLocalMidnight(minimumDate) : undefined,
+      maximumDate: maximumDate ? toLocalMidnight(maximumDate) : undefined,
       onValueChange: (_event, date) => onSelect(toCalendarDate(date)),
       onDismiss: onClose,
     });

@@ -1,9 +1,8 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { toCalendarDate } from "@/model/dates";
+import { toCalendarDate, toLocalMidnight } from "@/model/dates";
 import { Button } from "@/ui/Button";
 import { Sheet } from "@/ui/sheets/Sheet";
 import { useTheme } from "@/ui/theme/ThemeContext";
@@ -25,9 +24,9 @@ function InlineCalendar({
         accessibilityLabel={`${title} calendar`}
         mode="date"
         display="inline"
-        value={parseISO(selectedDate)}
-        minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
-        maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
+        value={toLocalMidnight(selectedDate)}
+        minimumDate={minimumDate ? toLocalMidnight(minimumDate) : undefined}
+        maximumDate={maximumDate ? toLocalMidnight(maximumDate) : undefined}
         onValueChange={(_event, date) => setSelectedDate(toCalendarDate(date))}
         themeVariant={scheme}
         accentColor={colors.primary}

@@ -1,4 +1,5 @@
-import { createContext, use } from "react";
+import { useIsFocused } from "expo-router";
+import { createContext, use, useDeferredValue } from "react";
 import { useStore } from "zustand";
 import type { Evaluation } from "@/engine/evaluatePlan";
 import type { CalendarDate } from "@/model/dates";
@@ -32,15 +33,22 @@ export function useToday(): CalendarDate {
   return useAppState((state) => state.today);
 }
 
+/** A screen that is not focused updates at low priority, after the focused one has painted. */
+function useScreenState<Selection>(selector: (state: AppState) => Selection): Selection {
+  const selection = useAppState(selector);
+  const deferredSelection = useDeferredValue(selection);
+  return useIsFocused() ? selection : deferredSelection;
+}
+
 export function usePlan(): StudentPlan {
-  return useAppState((state) => getActive(state).plan);
+  return useScreenState((state) => getActive(state).plan);
 }
 
 /** Unlike `usePlan`, re-renders only when the property `key` changes. */
 export function usePlanProperty<Key extends keyof StudentPlan>(key: Key): StudentPlan[Key] {
-  return useAppState((state) => getActive(state).plan[key]);
+  return useScreenState((state) => getActive(state).plan[key]);
 }
 
 export function useEvaluation(): Evaluation {
-  return useAppState((state) => getActive(state).evaluation);
+  return useScreenState((state) => getActive(state).evaluation);
 }

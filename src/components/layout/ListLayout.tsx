@@ -7,7 +7,7 @@ import { SPACING } from "@/ui/theme/tokens";
 import { layoutStyles } from "./layoutStyles";
 
 /** The number of viewport heights that stay mounted. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
 
 interface ListLayoutProps<Item> {
   items: readonly Item[];

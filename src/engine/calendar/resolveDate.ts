@@ -1,6 +1,5 @@
 import { addDays } from "date-fns/addDays";
-import { parseISO } from "date-fns/parseISO";
-import { toCalendarDate } from "@/model/dates";
+import { toCalendarDate, toLocalMidnight } from "@/model/dates";
 import type { CalendarDate } from "@/model/dates";
 import { WEEKDAYS } from "@/model/ruleSet/calendar";
 import type { DatePattern } from "@/model/ruleSet/calendar";
@@ -17,7 +16,7 @@ function projectDate(
   const earliestDate = `${baseYear + yearOffset}-${monthDay}`;
   if (weekday === undefined) return earliestDate;
 
-  const earliestDay = parseISO(earliestDate);
+  const earliestDay = toLocalMidnight(earliestDate);
   const dayOffset =
     (WEEKDAYS.indexOf(weekday) - earliestDay.getDay() + WEEKDAYS.length) % WEEKDAYS.length;
   return toCalendarDate(addDays(earliestDay, dayOffset));

@@ -39,7 +39,9 @@ export interface TierCheck extends AreaTier, SubjectCheck {}
 function findUnmetRequirements(
   { requiredSubjects, source }: SourcedLists,
   counted: Subject[],
-): UnmetRequirement[] {
+): Record<string, UnmetRequirement> {
+  if (requiredSubjects.length === 0) return {};
+
   // Narrow requirements take priority, so an unmet one is the one with the most remaining options.
   // The copies give repeated requirements distinct identities.
   const requirements = requiredSubjects
@@ -48,17 +50,17 @@ function findUnmetRequirements(
   const matching = findMaximumMatching(requirements, counted, ({ anyOf }, subject) =>
     anyOf.includes(subject),
   );
-  if (matching.size === requirements.length) return [];
+  if (matching.size === requirements.length) return {};
 
   const metRequirements = new Set(matching.values());
-  const unmetByKey = new Map<string, UnmetRequirement>();
+  const unmetByKey: Record<string, UnmetRequirement> = {};
   for (const { anyOf } of requirements.filter((requirement) => !metRequirements.has(requirement))) {
     const key = [...anyOf].sort().join("-");
     const options = anyOf.filter((subject) => !counted.includes(subject));
-    const missingCount = (unmetByKey.get(key)?.missingCount ?? 0) + 1;
-    unmetByKey.set(key, { key, anyOf, options, missingCount, source });
+    const missingCount = (unmetByKey[key]?.missingCount ?? 0) + 1;
+    unmetByKey[key] = { key, anyOf, options, missingCount, source };
   }
-  return [...unmetByKey.values()];
+  return unmetByKey;
 }
 
 /** Checks each of `lists` separately. A requirement unmet in several is reported for the last. */
@@ -66,12 +68,17 @@ export function checkSubjectLists(
   lists: SourcedLists[],
   { counted }: StudentSubjects,
 ): SubjectCheck {
-  const allUnmet = lists.flatMap((list) => findUnmetRequirements(list, counted));
-  const unmetRequirements = [...new Map(allUnmet.map((unmet) => [unmet.key, unmet])).values()];
-  const missingPreferred = getUniqueValues(lists.flatMap((list) => list.preferredSubjects)).filter(
-    (subject) => !counted.includes(subject),
-  );
+  const unmetByKey: Record<string, UnmetRequirement> = {};
+  const missingPreferred: Subject[] = [];
+  for (const list of lists) {
+    Object.assign(unmetByKey, findUnmetRequirements(list, counted));
+    for (const subject of list.preferredSubjects) {
+      if (!counted.includes(subject) && !missingPreferred.includes(subject))
+        missingPreferred.push(subject);
+    }
+  }
 
+  const unmetRequirements = Object.values(unmetByKey);
   const unblockedStatus = missingPreferred.length > 0 ? "AT_RISK" : "OPEN";
   const status = unmetRequirements.length > 0 ? "BLOCKED" : unblockedStatus;
   return { status, unmetRequirements, missingPreferred };

@@ -1,9 +1,8 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { FormLayout } from "@/components/forms/FormLayout";
 import { RecordEditor } from "@/components/forms/RecordEditor";
 import type { RecordFormProps } from "@/components/forms/RecordEditor";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import type { CourseTarget } from "@/model/plan";
 import { usePlanProperty } from "@/state/hooks";
 import { CourseDetailsSection } from "./CourseDetailsSection";
@@ -28,7 +27,7 @@ function CourseForm({
     isVerified: false,
     hasEarlyDeadline: false,
   };
-  const form = useForm({ defaultValues, resolver: valibotResolver(courseFormSchema) });
+  const form = useSchemaForm(courseFormSchema, defaultValues);
   const confirmation = {
     title: "Delete this course?",
     message: `${defaultValues.name} and its risks will be removed. Your tasks stay.`,

@@ -1,7 +1,5 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import * as v from "valibot";
 import { CountedTextField } from "@/components/forms/CountedTextField";
 import { DateField } from "@/components/forms/DateField";
@@ -9,6 +7,7 @@ import { FormLayout } from "@/components/forms/FormLayout";
 import { RecordEditor } from "@/components/forms/RecordEditor";
 import type { RecordFormProps } from "@/components/forms/RecordEditor";
 import { useField } from "@/components/forms/useField";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { ruleSet } from "@/data/ruleSet";
 import { QUESTIONS } from "@/model/enums";
 import { createTrimmedSchema } from "@/model/fieldSchemas";
@@ -46,7 +45,7 @@ function EvidenceForm({ record, identity, ...actions }: RecordFormProps<Evidence
     description: "",
     reflection: "",
   };
-  const form = useForm({ defaultValues, resolver: valibotResolver(evidenceFormSchema) });
+  const form = useSchemaForm(evidenceFormSchema, defaultValues);
   const question = useField(form.control, "question");
   const title = useField(form.control, "title");
   const date = useField(form.control, "date");

@@ -1,7 +1,6 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { FormLayout } from "@/components/forms/FormLayout";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { openDashboard } from "@/components/navigation";
 import { useToday } from "@/state/hooks";
 import type { ProfileInput } from "@/state/profileActions";
@@ -33,10 +32,7 @@ export function ProfileForm({
 }: ProfileFormProps): ReactNode {
   const today = useToday();
   const entryYears = getEntryYears(today, defaultValues.entryYear);
-  const form = useForm<ProfileFormValues, unknown, ProfileInput>({
-    defaultValues,
-    resolver: valibotResolver(createProfileFormSchema(today, entryYears)),
-  });
+  const form = useSchemaForm(createProfileFormSchema(today, entryYears), defaultValues);
 
   return (
     <FormLayout {...layoutProps} form={form} saveLabel="Save profile" onExit={openDashboard}>

@@ -6,6 +6,7 @@ import { AppText } from "@/ui/AppText";
 import { Icon } from "@/ui/Icon";
 import { useTheme } from "@/ui/theme/ThemeContext";
 import { RADIUS, SIZE, SPACING } from "@/ui/theme/tokens";
+import { usePreloadTabs } from "./usePreloadTabs";
 
 export const TABS = [
   { name: "index", label: "Dashboard", icon: "house" },
@@ -73,6 +74,7 @@ function TabButton({
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
+  usePreloadTabs({ state, navigation });
   return (
     <View
       style={[

@@ -1,12 +1,11 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { CountedTextField } from "@/components/forms/CountedTextField";
 import { DateField } from "@/components/forms/DateField";
 import { FormLayout } from "@/components/forms/FormLayout";
 import { RecordEditor } from "@/components/forms/RecordEditor";
 import type { RecordFormProps } from "@/components/forms/RecordEditor";
 import { useField } from "@/components/forms/useField";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { addCalendarDays } from "@/model/dates";
 import { ASSIGNEES } from "@/model/enums";
 import { ASSIGNEE_LABELS } from "@/model/labels";
@@ -30,9 +29,9 @@ function TaskForm({ record, identity, onSave, deletion }: RecordFormProps<Task>)
     assignee: "STUDENT",
     status: "OPEN",
   };
-  const form = useForm({
-    defaultValues: { ...task, riskSelection: getRiskSelection(task, risks) },
-    resolver: valibotResolver(createTaskFormSchema(today, record?.dueDate)),
+  const form = useSchemaForm(createTaskFormSchema(today, record?.dueDate), {
+    ...task,
+    riskSelection: getRiskSelection(task, risks),
   });
   const title = useField(form.control, "title");
   const dueDate = useField(form.control, "dueDate");

@@ -1,6 +1,4 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import * as v from "valibot";
 import { CountedTextField } from "@/components/forms/CountedTextField";
 import { DateField } from "@/components/forms/DateField";
@@ -8,6 +6,7 @@ import { FormLayout } from "@/components/forms/FormLayout";
 import { RecordEditor } from "@/components/forms/RecordEditor";
 import type { RecordFormProps } from "@/components/forms/RecordEditor";
 import { useField } from "@/components/forms/useField";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { MILESTONE_KINDS } from "@/model/enums";
 import { createTrimmedSchema } from "@/model/fieldSchemas";
 import { MILESTONE_KIND_LABELS } from "@/model/labels";
@@ -33,7 +32,7 @@ function MilestoneForm({ record, identity, ...actions }: RecordFormProps<Milesto
     kind: "CUSTOM",
     source: "USER",
   };
-  const form = useForm({ defaultValues, resolver: valibotResolver(milestoneFormSchema) });
+  const form = useSchemaForm(milestoneFormSchema, defaultValues);
   const label = useField(form.control, "label");
   const date = useField(form.control, "date");
   const kind = useField(form.control, "kind");

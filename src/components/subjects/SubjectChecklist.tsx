@@ -3,10 +3,13 @@ import type { ReactNode } from "react";
 import { searchSubjects } from "@/model/searchSubjects";
 import { SUBJECT_LABELS } from "@/model/subjects";
 import type { Subject } from "@/model/subjects";
+import { Deferred } from "@/ui/Deferred";
 import { TextField } from "@/ui/fields/TextField";
 import { OptionRow } from "@/ui/OptionRow";
 import { Tile } from "@/ui/Tile";
 import { getSubjectVisual } from "../visuals";
+
+const INITIAL_ROW_COUNT = 10;
 
 export interface SubjectChecklistProps {
   selectedSubjects: readonly Subject[];
@@ -18,6 +21,16 @@ export function SubjectChecklist({ selectedSubjects, onToggle }: SubjectChecklis
   const matches = searchSubjects(query);
   const hasMatches = matches.length > 0;
   const subjects: Subject[] = hasMatches ? matches : ["OTHER"];
+  const rows = subjects.map((subject) => (
+    <OptionRow
+      key={subject}
+      role="checkbox"
+      title={SUBJECT_LABELS[subject]}
+      leading={<Tile {...getSubjectVisual(subject)} />}
+      isSelected={selectedSubjects.includes(subject)}
+      onPress={() => onToggle(subject)}
+    />
+  ));
   return (
     <>
       <TextField
@@ -28,16 +41,8 @@ export function SubjectChecklist({ selectedSubjects, onToggle }: SubjectChecklis
         autoCorrect={false}
         hint={hasMatches ? undefined : "No subject matches. You can use this instead:"}
       />
-      {subjects.map((subject) => (
-        <OptionRow
-          key={subject}
-          role="checkbox"
-          title={SUBJECT_LABELS[subject]}
-          leading={<Tile {...getSubjectVisual(subject)} />}
-          isSelected={selectedSubjects.includes(subject)}
-          onPress={() => onToggle(subject)}
-        />
-      ))}
+      {rows.slice(0, INITIAL_ROW_COUNT)}
+      <Deferred>{rows.slice(INITIAL_ROW_COUNT)}</Deferred>
     </>
   );
 }

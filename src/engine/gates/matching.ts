@@ -22,6 +22,9 @@ export function findMaximumMatching<Left extends object, Right>(
     return false;
   }
 
-  for (const left of leftItems) augmentMatching(left, []);
+  for (const left of leftItems) {
+    if (matching.size === rightItems.length) break;
+    augmentMatching(left, []);
+  }
   return matching;
 }

@@ -5,6 +5,7 @@ import type { RecordFormProps } from "@/components/forms/RecordEditor";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import type { CourseTarget } from "@/model/plan";
 import { usePlanProperty } from "@/state/hooks";
+import { Deferred } from "@/ui/Deferred";
 import { CourseDetailsSection } from "./CourseDetailsSection";
 import { courseFormSchema } from "./courseFormSchema";
 import { CourseSubjectsSection } from "./CourseSubjectsSection";
@@ -42,7 +43,9 @@ function CourseForm({
       deletion={deletion && { ...deletion, confirmation }}
     >
       <CourseDetailsSection control={form.control} />
-      <CourseSubjectsSection control={form.control} />
+      <Deferred>
+        <CourseSubjectsSection control={form.control} />
+      </Deferred>
     </FormLayout>
   );
 }

@@ -7,6 +7,7 @@ import { OfficialSourcesFooter } from "@/components/OfficialSourcesFooter";
 import { AREA_LABELS, BOARD_LABELS } from "@/model/labels";
 import type { Severity } from "@/model/risk";
 import { useEvaluation, usePlan } from "@/state/hooks";
+import { Deferred } from "@/ui/Deferred";
 import { LinkCard } from "@/ui/LinkCard";
 import { BudgetCard } from "./BudgetCard";
 import { NextActionsCard } from "./NextActionsCard";
@@ -43,10 +44,12 @@ export function DashboardScreen(): ReactNode {
         />
       )}
       {topRisk && <SeverityCounts risks={risks} />}
-      <NextActionsCard />
-      <NextMilestoneCard />
-      <BudgetCard />
-      <OfficialSourcesFooter />
+      <Deferred>
+        <NextActionsCard />
+        <NextMilestoneCard />
+        <BudgetCard />
+        <OfficialSourcesFooter />
+      </Deferred>
     </ScrollContent>
   );
 }

@@ -13,6 +13,7 @@ import { usePlan, useToday } from "@/state/hooks";
 import { AppText } from "@/ui/AppText";
 import { Badge } from "@/ui/Badge";
 import { Card } from "@/ui/Card";
+import { Deferred } from "@/ui/Deferred";
 import { DividedList } from "@/ui/Divider";
 import { Row } from "@/ui/Flex";
 import { RowContent } from "@/ui/ListRow";
@@ -49,21 +50,23 @@ export function SubjectScreen(): ReactNode {
         </AppText>
       </Card>
       <ToggleEffectCard impact={impact} />
-      <DemandCard impact={impact} tone={tone} />
-      {guidance.rationales.map((rationale) => (
-        <RationaleCard key={rationale.area} rationale={rationale} tone={tone} />
-      ))}
-      {guidance.alternatives.length > 0 && <AlternativesCard guidance={guidance} tone={tone} />}
-      {guidance.caveats.length > 0 && (
-        <Card title="Worth knowing">
-          <DividedList>
-            {guidance.caveats.map(({ title, body }) => (
-              <RowContent key={title} title={title} subtitle={body} />
-            ))}
-          </DividedList>
-        </Card>
-      )}
-      <OfficialSourcesFooter />
+      <Deferred>
+        <DemandCard impact={impact} tone={tone} />
+        {guidance.rationales.map((rationale) => (
+          <RationaleCard key={rationale.area} rationale={rationale} tone={tone} />
+        ))}
+        {guidance.alternatives.length > 0 && <AlternativesCard guidance={guidance} tone={tone} />}
+        {guidance.caveats.length > 0 && (
+          <Card title="Worth knowing">
+            <DividedList>
+              {guidance.caveats.map(({ title, body }) => (
+                <RowContent key={title} title={title} subtitle={body} />
+              ))}
+            </DividedList>
+          </Card>
+        )}
+        <OfficialSourcesFooter />
+      </Deferred>
     </ScreenLayout>
   );
 }

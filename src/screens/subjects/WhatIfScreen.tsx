@@ -11,6 +11,7 @@ import { getSubjectRowsError } from "@/model/subjectRows";
 import { usePlan, useToday } from "@/state/hooks";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
+import { Deferred } from "@/ui/Deferred";
 import { EqualColumns } from "@/ui/EqualColumns";
 import { CourseChangeList } from "./CourseChangeList";
 import { SuggestionCard } from "./SuggestionCard";
@@ -51,13 +52,15 @@ export function WhatIfScreen(): ReactNode {
       <WhatIfSubjects rows={rows} savedRows={plan.subjects} error={error} onChange={setRows} />
       {isUnchanged && <SuggestionCard onApply={setRows} />}
       <TierChangesCard whatIf={whatIf} changeDescription={changeDescription} />
-      {whatIf.courses.length > 0 && (
-        <Card title="Your courses">
-          <CourseChangeList changes={whatIf.courses} />
-        </Card>
-      )}
-      <TopRiskChange topRisk={whatIf.topRisk} />
-      <OfficialSourcesFooter />
+      <Deferred>
+        {whatIf.courses.length > 0 && (
+          <Card title="Your courses">
+            <CourseChangeList changes={whatIf.courses} />
+          </Card>
+        )}
+        <TopRiskChange topRisk={whatIf.topRisk} />
+        <OfficialSourcesFooter />
+      </Deferred>
     </ScreenLayout>
   );
 }

@@ -20,6 +20,8 @@ function normalizeOfferText(text: string): string {
     .normalize("NFKC")
     .replaceAll(/[\u200B-\u200D\u2060\uFEFF\\]/g, "")
     .replaceAll(/[\u2010-\u2015\u2212]/g, "-")
+    // Markdown bold: "**A*AA**".
+    .replaceAll(/\*\*(.+?)\*\*(?!\*)/g, "$1")
     .replaceAll(/[∗⁎★☆✱]/g, "*")
     .replaceAll(/(a)(?: \*|[ -]?star\b)/gi, "$1*")
     // A lower-case grade after three upper-case grades is an AS grade: "A*AAa".

@@ -10,19 +10,15 @@ const POINTS_STEP = 8;
 
 const POINTS_RANGE = String.raw`\b(\d{2,3})(?:\s*(?:-|/|TO|OR)\s*(\d{2,3}))?(?!\d)`;
 const TARIFF_PATTERNS = [
-  new RegExp(String.raw`${POINTS_RANGE}\+?\s*(?:UCAS|TARIFF|POINTS?|PTS)`),
-  new RegExp(String.raw`(?:UCAS|TARIFF|POINTS)[\s:]*${POINTS_RANGE}`),
-  new RegExp(String.raw`^\s*${POINTS_RANGE}\s*$`),
-];
+  String.raw`${POINTS_RANGE}\+?\s*(?:UCAS|TARIFF|POINTS?|PTS)`,
+  String.raw`(?:UCAS|TARIFF|POINTS)[\s:]*${POINTS_RANGE}`,
+  String.raw`^\s*${POINTS_RANGE}\s*$`,
+].map((source) => new RegExp(source, "g"));
 
 /** Converts the UCAS Tariff points in upper-case `text` to three grades, rounding up. */
 export function parseTariffOffer(text: string): Grade[] | null {
-  const match = TARIFF_PATTERNS.map((pattern) => pattern.exec(text)).find(
-    (result) => result !== null,
-  );
-  if (!match) return null;
-
-  const points = Math.max(Number(match[1]), Number(match[2] ?? 0));
+  const matches = TARIFF_PATTERNS.flatMap((pattern) => [...text.matchAll(pattern)]);
+  const points = Math.max(...matches.flatMap((match) => [Number(match[1]), Number(match[2] ?? 0)]));
   if (points < MIN_POINTS) return null;
 
   const offer = TARIFF_OFFERS[Math.ceil((points - MIN_POINTS) / POINTS_STEP)];

@@ -8,7 +8,7 @@ export type OptionalGrade = (typeof OPTIONAL_GRADES)[number];
 
 const GRADE_SET: ReadonlySet<string> = new Set(GRADES);
 
-export function isGrade(value: string): value is Grade {
+function isGrade(value: string): value is Grade {
   return GRADE_SET.has(value);
 }
 

@@ -4,7 +4,7 @@ import type { StudentPlan } from "@/model/plan";
 import type { Services } from "@/services/Services";
 import type { StoredData } from "@/storage/PlanRepository";
 
-export type LoadStatus = "LOADING" | "READY" | "READ_FAILED" | "NEWER_VERSION";
+type LoadStatus = "LOADING" | "READY" | "READ_FAILED" | "NEWER_VERSION";
 
 export interface AppState extends StoredData {
   loadStatus: LoadStatus;

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 import { buildCourse, buildList } from "@test/builders";
 import { renderPlan } from "@test/renderApp";
-import { pressControl, typeText } from "@test/userActions";
+import { pressControl, selectOption, typeText } from "@test/userActions";
 
 const FORMS = [
   { url: "/profile/edit", field: "Student", saveLabel: "Save profile" },
@@ -76,6 +76,18 @@ describe("a changed form", () => {
 
     await pressControl("Back");
     await pressControl("Keep editing");
+
+    expect(screen.getByLabelText("What needs doing?")).toHaveDisplayValue("Call school");
+  });
+
+  test("reappears with its input when a form above it exits to the Dashboard", async () => {
+    await openChangedForm();
+    await selectOption("Linked risk", /^Top-selective/);
+    await pressControl("Open this risk");
+    await pressControl(/^Your subjects/);
+    await pressControl("Taking Further Maths", "switch");
+
+    await pressControl("Save profile");
 
     expect(screen.getByLabelText("What needs doing?")).toHaveDisplayValue("Call school");
   });

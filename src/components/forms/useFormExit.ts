@@ -1,5 +1,5 @@
-import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
+import { useNavigation, useRoute } from "expo-router";
+import { StackActions, usePreventRemove } from "expo-router/react-navigation";
 import type { NavigationAction } from "expo-router/react-navigation";
 import { useRef, useState } from "react";
 import { useOverlay } from "@/ui/toast/OverlayContext";
@@ -16,14 +16,21 @@ interface FormExit {
 /** Controls both ways out of a form: a successful write, and leaving with unsaved changes. */
 export function useFormExit(hasUnsavedChanges: boolean, onExit: () => void): FormExit {
   const navigation = useNavigation();
+  const route = useRoute();
   const runWrite = useWrite();
   const hideToast = useOverlay((state) => state.hideToast);
   const phaseRef = useRef<"EDITING" | "WRITING" | "WRITTEN">("EDITING");
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
-    if (phaseRef.current === "WRITTEN") navigation.dispatch(action);
-    if (phaseRef.current === "EDITING") setPendingAction(action);
+    if (phaseRef.current === "WRITTEN") {
+      navigation.dispatch(action);
+    } else if (!navigation.isFocused()) {
+      // A screen above is dismissing the whole stack, and a covered screen cannot show a sheet.
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
+    } else if (phaseRef.current === "EDITING") {
+      setPendingAction(action);
+    }
   });
 
   return {

@@ -19,6 +19,8 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactNode 
   return (
     <ScrollView
       ref={scrollRef}
+      // This view also receives the touches of a sheet that it contains.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layoutStyles.column, layoutStyles.content, layoutStyles.spaced]}
     >
       {children}

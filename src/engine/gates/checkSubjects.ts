@@ -1,7 +1,7 @@
 import { getUniqueValues } from "@/model/collections";
 import { TIERS } from "@/model/enums";
 import type { Area, CourseStatus } from "@/model/enums";
-import type { CourseTarget, Requirement } from "@/model/plan";
+import type { CourseTarget } from "@/model/plan";
 import type { RuleSet } from "@/model/ruleSet/schema";
 import type { Subject } from "@/model/subjects";
 import { findMaximumMatching } from "./matching";
@@ -10,7 +10,7 @@ import { getEffectiveGate } from "./subjectGate";
 import type { AreaTier, SubjectLists } from "./subjectGate";
 
 /** `GATE` is the tier's rule of thumb; `COURSE` is the list that the user entered. */
-export type ListSource = "GATE" | "COURSE";
+type ListSource = "GATE" | "COURSE";
 
 export interface SourcedLists extends SubjectLists {
   source: ListSource;

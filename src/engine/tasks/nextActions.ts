@@ -5,7 +5,7 @@ import type { RuleSet } from "@/model/ruleSet/schema";
 import { groupTasks } from "./groupTasks";
 import { findLinkedTask, hasRiskLink } from "./linkedRisks";
 
-export type NextAction =
+type NextAction =
   | { kind: "TASK"; title: string; task: Task }
   | { kind: "SUGGESTION"; title: string; risk: Risk };
 

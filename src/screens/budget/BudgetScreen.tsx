@@ -23,22 +23,19 @@ export function BudgetScreen(): ReactNode {
   const profile = usePlanProperty("profile");
   const { budgetFit } = useEvaluation();
   return (
-    <ScreenLayout
-      footer={
-        <Button
-          label="Change the budget"
-          icon="pencil"
-          variant="primary"
-          onPress={() => openProfileForm("budget")}
-        />
-      }
-    >
+    <ScreenLayout>
       <ScreenTitle
         title={describeBudgetFit(budgetFit)}
         subtitle={`One university year, with ${FEE_STATUS_LABELS[profile.feeStatus].toLowerCase()} fees`}
       />
       <Card>
         <BudgetMeter budgetFit={budgetFit} />
+        <Button
+          label="Change the budget"
+          icon="pencil"
+          variant="tonal"
+          onPress={() => openProfileForm("budget")}
+        />
       </Card>
       <Card title="What a year costs">
         <DividedList>

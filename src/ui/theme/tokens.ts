@@ -15,7 +15,7 @@ export const ICON_SIZE = { sm: 14, md: 18, lg: 22 } as const;
 
 export const MOTION = { durationMs: 250, pressedScale: 0.97, pressedOpacity: 0.75 } as const;
 
-export const FONT_FAMILY = {
+const FONT_FAMILY = {
   regular: "Figtree_400Regular",
   semiBold: "Figtree_600SemiBold",
   bold: "Figtree_700Bold",

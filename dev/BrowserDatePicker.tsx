@@ -1,9 +1,6 @@
-import { useState } from "react";
 import type { ReactNode } from "react";
-import { isCalendarDate } from "@/model/dates";
 import type { DatePickerProps } from "@/services/Services";
-import { Button } from "@/ui/Button";
-import { Sheet } from "@/ui/sheets/Sheet";
+import { SheetDatePicker } from "@/services/SheetDatePicker";
 import { useTheme } from "@/ui/theme/ThemeContext";
 import { RADIUS, SPACING, TYPOGRAPHY } from "@/ui/theme/tokens";
 
@@ -15,7 +12,6 @@ function DateInput({
   onSelect,
 }: DatePickerProps): ReactNode {
   const { colors, scheme } = useTheme();
-  const [date, setDate] = useState(value);
   const style = {
     colorScheme: scheme,
     font: `${TYPOGRAPHY.body.fontSize}px ${TYPOGRAPHY.body.fontFamily}`,
@@ -25,31 +21,19 @@ function DateInput({
     background: colors.surface,
   };
   return (
-    <>
-      <input
-        type="date"
-        aria-label={title}
-        value={date}
-        min={minimumDate}
-        max={maximumDate}
-        onChange={(event) => setDate(event.target.value)}
-        style={style}
-      />
-      <Button
-        label="Use this date"
-        variant="primary"
-        disabled={!isCalendarDate(date)}
-        onPress={() => onSelect(date)}
-      />
-    </>
+    <input
+      type="date"
+      aria-label={title}
+      value={value}
+      min={minimumDate}
+      max={maximumDate}
+      onChange={(event) => onSelect(event.target.value)}
+      style={style}
+    />
   );
 }
 
 /** Stands in for the native date picker, which renders nothing in a browser. */
 export function BrowserDatePicker(props: DatePickerProps): ReactNode {
-  return (
-    <Sheet isOpen={props.isOpen} title={props.title} onClose={props.onClose}>
-      <DateInput {...props} />
-    </Sheet>
-  );
+  return <SheetDatePicker {...props} Calendar={DateInput} />;
 }

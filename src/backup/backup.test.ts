@@ -62,6 +62,7 @@ test.each([
   ["a BOM", `\uFEFF${backupText}`],
   ["surrounding white space", `\n\t ${backupText} \r\n`],
   ["no-break space indentation", JSON.stringify(backup, null, "\u00A0\u00A0")],
+  ["a Markdown code fence", ["```json", backupText, "```"].join("\n")],
   ["reordered keys", JSON.stringify(Object.fromEntries(Object.entries(backup).reverse()))],
 ])("ignores %s", (_variant, text) => {
   expect(parseBackup(text)).toEqual(plan);
@@ -83,6 +84,7 @@ test.each([
   ["another app's JSON", '{"name":"Shopping list"}', "another app"],
   ["a JSON value that is not an object", "null", "another app"],
   ["a newer version", editBackup({ version: 2, profile: null }), "newer version of Waypost"],
+  ["a version that is text", editBackup({ version: "1" }), "version number isn’t valid"],
   ["a missing list", editBackup({ tasks: undefined }), "The list of tasks is missing."],
   [
     "a missing field",

@@ -17,6 +17,7 @@ import { describeIssue } from "./describeIssue";
 /** Matches a JSON string literal, captured, or white space outside one. */
 const STRING_OR_WHITE_SPACE = /("[^"\\]*(?:\\.[^"\\]*)*"?)|[\s\u200B]+/g;
 const NON_JSON_WHITE_SPACE = /[^\S \t\r\n]|\u200B/;
+const CODE_FENCE = /^```(?:json)?|```$/g;
 
 export function serializeBackup(plan: StudentPlan): string {
   return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...plan });
@@ -45,7 +46,7 @@ function parseJson(text: string): unknown {
       `That text is too long. An export has at most ${formatNumber(MAX_IMPORT_LENGTH)} characters.`,
     );
   }
-  const jsonText = normalizeWhiteSpace(text.trim());
+  const jsonText = normalizeWhiteSpace(text.trim().replaceAll(CODE_FENCE, "").trim());
   if (jsonText === "") throw new InputError("Paste an exported profile first.");
   try {
     return JSON.parse(jsonText);
@@ -59,11 +60,13 @@ function assertSupportedEnvelope(json: unknown): void {
   const envelope = v.safeParse(envelopeSchema, json);
   if (!envelope.success)
     throw new InputError("That isn’t a Waypost profile. It may have come from another app.");
-  if (envelope.output.version > BACKUP_VERSION) {
+  const { version } = envelope.output;
+  if (typeof version === "number" && version > BACKUP_VERSION) {
     throw new InputError(
       "That export is from a newer version of Waypost. Update the app, then try again.",
     );
   }
+  if (version !== BACKUP_VERSION) throw new InputError("The export’s version number isn’t valid.");
   for (const recordType of RECORD_TYPES) {
     const records = envelope.output[recordType];
     if (Array.isArray(records) && records.length > MAX_RECORD_COUNTS[recordType]) {

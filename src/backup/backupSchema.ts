@@ -14,7 +14,6 @@ export const BACKUP_VERSION = 1;
 /** Identifies an export without validating its records, whose shape depends on `version`. */
 export const envelopeSchema = v.looseObject({
   format: v.literal(BACKUP_FORMAT),
-  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
 });
 
 export const planSchema = v.object({

@@ -22,8 +22,9 @@ test("a new user sees the CRITICAL Further Maths risk, and finds it again after 
   await selectOption(page, "Wants to study", "Engineering");
   await selectOption(page, "Exam board", "AQA");
   await pressControl(page, "Add a subject");
-  for (const subject of ["Maths", "Physics", "Chemistry"])
+  for (const subject of ["Maths", "Physics", "Chemistry"]) {
     await pressControl(page, subject, "checkbox");
+  }
   await pressControl(page, "Done");
   await pressControl(page, "Save profile");
 

@@ -35,8 +35,9 @@ function describeSyntaxError(text: string): string {
   if (text.includes(`“${BACKUP_FORMAT}”`)) {
     return "Another app has turned the export’s quotation marks curly. Paste a plain-text copy.";
   }
-  if (!text.startsWith("{"))
+  if (!text.startsWith("{")) {
     return "The start of the export is missing, or has other text before it. Copy it again from the first {.";
+  }
   return "That export is cut short or damaged. Copy it again, from the first { to the last }.";
 }
 
@@ -58,8 +59,9 @@ function parseJson(text: string): unknown {
 /** Checks the format, version and list lengths, before the cost of validating each record. */
 function assertSupportedEnvelope(json: unknown): void {
   const envelope = v.safeParse(envelopeSchema, json);
-  if (!envelope.success)
+  if (!envelope.success) {
     throw new InputError("That isn’t a Waypost profile. It may have come from another app.");
+  }
   const { version } = envelope.output;
   if (typeof version === "number" && version > BACKUP_VERSION) {
     throw new InputError(

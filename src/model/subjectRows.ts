@@ -16,10 +16,12 @@ export function getSubjectRowsError(rows: readonly SubjectRow[]): string | undef
   if (hasSubject(rows, "FURTHER_MATHS") && !hasSubject(rows, "MATHS")) {
     return "Further Maths needs Maths as well.";
   }
-  if (rows.length < MIN_SUBJECT_COUNT)
+  if (rows.length < MIN_SUBJECT_COUNT) {
     return `A profile needs at least ${MIN_SUBJECT_COUNT} subjects.`;
-  if (rows.length > MAX_SUBJECT_COUNT)
+  }
+  if (rows.length > MAX_SUBJECT_COUNT) {
     return `A profile holds at most ${MAX_SUBJECT_COUNT} subjects.`;
+  }
   if (hasDuplicates(rows.map((row) => row.subject))) return "Each subject can be listed only once.";
   return undefined;
 }

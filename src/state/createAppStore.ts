@@ -35,12 +35,14 @@ function deriveActive(
   const { plans, preferences, today } = state;
   const plan = plans.find(({ profile }) => profile.id === preferences.activeProfileId) ?? plans[0];
   if (!plan) return undefined;
-  if (plan === previousState.active?.plan && today === previousState.today)
+  if (plan === previousState.active?.plan && today === previousState.today) {
     return previousState.active;
+  }
 
   const evaluation = evaluatePlan(plan, ruleSet, today);
-  for (const riskId of evaluation.skippedRiskIds)
+  for (const riskId of evaluation.skippedRiskIds) {
     logWarning(`Skipped risk ${riskId}: cause, impact or remedy is empty`);
+  }
   return { plan, evaluation };
 }
 

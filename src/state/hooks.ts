@@ -16,8 +16,9 @@ function useAppStore(): AppStore {
 }
 
 function getActive({ active }: AppState): NonNullable<AppState["active"]> {
-  if (!active)
+  if (!active) {
     throw new Error("state.active is undefined; this route must be guarded by hasProfile");
+  }
   return active;
 }
 

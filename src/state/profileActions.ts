@@ -63,8 +63,9 @@ export function createProfileActions({
     const state = getState();
     const profileId = plan.profile.id;
     const isNew = state.plans.every(({ profile }) => profile.id !== profileId);
-    if (isNew && state.plans.length >= MAX_PROFILE_COUNT)
+    if (isNew && state.plans.length >= MAX_PROFILE_COUNT) {
       throw new InputError(PROFILE_LIMIT_MESSAGE);
+    }
 
     await repository.savePlan(plan);
     const preferences = { ...state.preferences, activeProfileId: profileId };

@@ -54,8 +54,9 @@ export function createKeyValueRepository({
     async loadData() {
       const newSession = await openKeyValueSession(store, logWarning);
       const parsed = parseStoredValues(newSession.committedValues);
-      for (const key of Object.keys(parsed.repairedValues))
+      for (const key of Object.keys(parsed.repairedValues)) {
         logWarning(`Stored value failed validation for key ${key}`);
+      }
       await repairValues(newSession, parsed.repairedValues);
 
       const { damagedEntries, removableKeys } = classifyKeys(

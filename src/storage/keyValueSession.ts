@@ -21,8 +21,9 @@ export interface KeyValueSession {
 async function readAllValues(store: KeyValueStore): Promise<Map<string, string>> {
   const allKeys = await store.getAllKeys();
   const newerKey = allKeys.find((key) => getKeyVersion(key) > STORAGE_VERSION);
-  if (newerKey)
+  if (newerKey) {
     throw new NewerVersionError(`Key ${newerKey} is newer than STORAGE_VERSION=${STORAGE_VERSION}`);
+  }
 
   const values = new Map<string, string>();
   const keys = allKeys.filter((key) => getKeyVersion(key) === STORAGE_VERSION);

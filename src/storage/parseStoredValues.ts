@@ -45,8 +45,9 @@ export function parseStoredValues(values: ReadonlyMap<string, string>): ParsedVa
       if (result.success) itemsById.set(result.output.id, result.output);
     }
     const items = [...itemsById.values()];
-    if (!list.success || items.length < candidates.length)
+    if (!list.success || items.length < candidates.length) {
       repairedValues[key] = JSON.stringify(items);
+    }
     return items;
   }
 

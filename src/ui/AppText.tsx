@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text } from "react-native";
 import type { TextProps } from "react-native";
 import { useTheme } from "./theme/ThemeContext";
-import { MAX_FONT_SCALE, TYPOGRAPHY } from "./theme/tokens";
+import { MAX_FONT_SCALE, MAX_HEADING_FONT_SCALE, TYPOGRAPHY } from "./theme/tokens";
 import type { TextVariant } from "./theme/tokens";
 
 const HEADING_VARIANTS: TextVariant[] = ["title", "headline", "heading"];
@@ -22,11 +22,12 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
+  const isHeading = HEADING_VARIANTS.includes(variant);
   const defaultColor = MUTED_VARIANTS.includes(variant) ? colors.textMuted : colors.text;
   return (
     <Text
-      role={HEADING_VARIANTS.includes(variant) ? "heading" : undefined}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      role={isHeading ? "heading" : undefined}
+      maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         styles.text,
         styles[variant],

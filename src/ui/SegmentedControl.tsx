@@ -6,7 +6,7 @@ import type { Option } from "./options";
 import { SPACING } from "./theme/tokens";
 import { useIsCompact } from "./useIsCompact";
 
-const MAX_EQUAL_SEGMENT_COUNT = 3;
+const MAX_COLUMN_COUNT = 5;
 /** The share of the row that is divided equally; the rest absorbs gaps and long labels. */
 const EQUAL_WIDTH_PERCENTAGE = 87;
 
@@ -24,8 +24,11 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
-  const hasEqualWidths = !useIsCompact() && options.length <= MAX_EQUAL_SEGMENT_COUNT;
-  const equalWidthStyle = { minWidth: `${EQUAL_WIDTH_PERCENTAGE / options.length}%` } as const;
+  const columnCount =
+    options.length > MAX_COLUMN_COUNT ? Math.ceil(options.length / 2) : options.length;
+  const equalWidthStyle = { minWidth: `${EQUAL_WIDTH_PERCENTAGE / columnCount}%` } as const;
+  // In a compact layout, a single row fits only when its segments take their natural widths.
+  const hasEqualWidths = !useIsCompact() || columnCount < options.length;
   return (
     <Row role="radiogroup" aria-label={label} gap="xs" align="stretch" canWrap>
       {options.map((option) => (

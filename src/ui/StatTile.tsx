@@ -5,6 +5,7 @@ import { useTone } from "./theme/ThemeContext";
 import type { ToneFill } from "./theme/ThemeContext";
 import type { ToneName } from "./theme/themes";
 import { RADIUS, SPACING } from "./theme/tokens";
+import { useIsCompact } from "./useIsCompact";
 
 interface StatTileProps {
   value: number;
@@ -15,8 +16,9 @@ interface StatTileProps {
 
 export function StatTile({ value, label, tone, fill }: StatTileProps): ReactNode {
   const { background, foreground } = useTone(tone, fill);
+  const paddingLeft = useIsCompact() ? SPACING.sm : SPACING.md;
   return (
-    <View style={[styles.tile, { backgroundColor: background }]}>
+    <View style={[styles.tile, { backgroundColor: background, paddingLeft }]}>
       <AppText variant="headline" role="none" color={foreground}>
         {value}
       </AppText>

@@ -6,6 +6,7 @@ import { usePlanProperty, useToday } from "@/state/hooks";
 import { Button } from "@/ui/Button";
 import { RowContent } from "@/ui/ListRow";
 import { Tile } from "@/ui/Tile";
+import { useIsCompact } from "@/ui/useIsCompact";
 import { openRecordForm } from "../navigation";
 import { useToggleTask } from "../tasks/useToggleTask";
 import { useAddRemedy } from "./useAddRemedy";
@@ -14,10 +15,11 @@ import { useAddRemedy } from "./useAddRemedy";
 export function RemedyAction({ risk }: { risk: Risk }): ReactNode {
   const task = findLinkedTask(risk, usePlanProperty("tasks"));
   const today = useToday();
+  const isCompact = useIsCompact();
   const addRemedy = useAddRemedy();
   const toggleTask = useToggleTask();
 
-  if (!task)
+  if (!task) {
     return (
       <Button
         label="Add remedy as task"
@@ -26,27 +28,28 @@ export function RemedyAction({ risk }: { risk: Risk }): ReactNode {
         onPress={() => addRemedy(risk)}
       />
     );
-  if (task.status === "DONE") {
-    return (
-      <RowContent
-        title="Task done, but the risk remains"
-        subtitle="If something changed, update your plan."
-        trailing={<Button label="Reopen" variant="tonal" onPress={() => toggleTask(task)} />}
-      />
-    );
   }
-  return (
-    <RowContent
-      title="In your tasks"
-      subtitle={`Due ${formatDueDate(task.dueDate, today)}`}
-      leading={<Tile icon="check" tone="green" />}
-      trailing={
-        <Button
-          label="Edit task"
-          variant="tonal"
-          onPress={() => openRecordForm("tasks", task.id)}
-        />
+
+  const isDone = task.status === "DONE";
+  const summary = isDone
+    ? {
+        title: "Task done, but the risk remains",
+        subtitle: "If something changed, update your plan.",
       }
-    />
+    : {
+        title: "In your tasks",
+        subtitle: `Due ${formatDueDate(task.dueDate, today)}`,
+        leading: <Tile icon="check" tone="green" />,
+      };
+  const button = isDone ? (
+    <Button label="Reopen" variant="tonal" onPress={() => toggleTask(task)} />
+  ) : (
+    <Button label="Edit task" variant="tonal" onPress={() => openRecordForm("tasks", task.id)} />
+  );
+  return (
+    <>
+      <RowContent {...summary} trailing={!isCompact && button} />
+      {isCompact && button}
+    </>
   );
 }

@@ -36,8 +36,9 @@ function describeSubjectFit({
   if (subjects.missingPreferred.length > 0) {
     sentences.push(`Prefers A-level ${formatSubjects(subjects.missingPreferred)}.`);
   }
-  if (hasTooFewSubjects)
+  if (hasTooFewSubjects) {
     sentences.push(`Needs ${spellNumber(requiredSubjectCount)} full A-levels that count.`);
+  }
   if (course.area === "OTHER" && !course.isVerified) {
     sentences.push("Waypost has no subject rules for this area, so check the course page.");
   }

@@ -73,8 +73,9 @@ export function checkSubjectLists(
   for (const list of lists) {
     Object.assign(unmetByKey, findUnmetRequirements(list, counted));
     for (const subject of list.preferredSubjects) {
-      if (!counted.includes(subject) && !missingPreferred.includes(subject))
+      if (!counted.includes(subject) && !missingPreferred.includes(subject)) {
         missingPreferred.push(subject);
+      }
     }
   }
 

@@ -107,8 +107,9 @@ function describeTradeOff({ rows, courses, tiers }: Candidate, plan: StudentPlan
     formatAreaTiers(tiers.filter(isNewlyBlocked).map(({ after }) => after)),
   ].filter((names) => names !== "");
   if (closedNames.length > 0) return `It would close ${formatList(closedNames)}.`;
-  if (rows.length > plan.subjects.length)
+  if (rows.length > plan.subjects.length) {
     return `It closes nothing, but ${spellCount(rows.length, "subject")} is a heavier workload.`;
+  }
   return "It closes none of the areas that Waypost checks.";
 }
 

@@ -55,8 +55,9 @@ export function evaluateSubjectToggle(
   );
   const tiers = comparison.tiers.filter(isChanged);
 
-  if (courses.length === 0 && tiers.length === 0)
+  if (courses.length === 0 && tiers.length === 0) {
     notes.push("On its own, this would change no course or tier.");
+  }
   if (outcome.student.counted.length < ruleSet.thresholds.countedSubjectMinimum) {
     notes.push("You would need another subject, as most offers are for three A-levels.");
   }

@@ -13,8 +13,9 @@ export interface Verdict {
 
 /** Formats "your course", "both your courses" or "one of your three courses". */
 function formatCourseShare(count: number, totalCount: number): string {
-  if (count < totalCount)
+  if (count < totalCount) {
     return `${spellNumber(count)} of your ${spellCount(totalCount, "course")}`;
+  }
   if (count === 1) return "your course";
   return count === 2 ? "both your courses" : `all ${spellNumber(count)} of your courses`;
 }

@@ -13,8 +13,9 @@ function findRisks({ plan, sessions, schoolYear, ruleSet, today }: Facts): Findi
     schoolYear === "BEFORE_YEAR_12" ||
     unpredicted.length === 0 ||
     predictedCount >= BEST_GRADE_COUNT
-  )
+  ) {
     return [];
+  }
 
   const nextSession = sessions.find((session) => session.start.date >= today);
   if (!nextSession) return [];

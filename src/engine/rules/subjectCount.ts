@@ -29,8 +29,9 @@ function describeCountedSubjects({ rows, counted }: StudentSubjects): string {
   const uncounted = excludedRows.filter((row) => row.sitting !== "AS").map((row) => row.subject);
   const clauses: string[] = [];
   if (asOnly.length > 0) clauses.push(`you take ${formatSubjects(asOnly)} only to AS`);
-  if (uncounted.length > 0)
+  if (uncounted.length > 0) {
     clauses.push(`many universities don’t count ${formatSubjects(uncounted, "or")}`);
+  }
   return clauses.length > 0
     ? `${countedSentence} ${capitalizeText(clauses.join(", and "))}.`
     : countedSentence;
@@ -73,8 +74,9 @@ function findMathsOverlap({ student, targets, ruleSet, schoolYear }: Facts): Fin
     medicineTargets.length === 0 ||
     !hasBothMaths ||
     counted.length > ruleSet.thresholds.countedSubjectMinimum
-  )
+  ) {
     return undefined;
+  }
 
   return {
     severity: "MEDIUM",

@@ -19,8 +19,9 @@ function describeResultsTiming(
   const sessionsBeforeDeadlines = sessions.filter((other) =>
     deadlines.every((deadline) => getResultsDate(other).date <= deadline.date),
   );
-  if (session === sessionsBeforeDeadlines.at(-1))
+  if (session === sessionsBeforeDeadlines.at(-1)) {
     return "The last results before your UCAS deadline.";
+  }
 
   const isAfterDeadlines = deadlines.every(
     (deadline) => getResultsDate(session).date > deadline.date,

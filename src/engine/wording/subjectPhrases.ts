@@ -64,9 +64,11 @@ export function describeTierCheck({
   unmetRequirements,
   missingPreferred,
 }: TierCheck): string {
-  if (status === "BLOCKED")
+  if (status === "BLOCKED") {
     return `These subjects are missing ${formatUnmetRequirements(unmetRequirements)}.`;
-  if (status === "AT_RISK")
+  }
+  if (status === "AT_RISK") {
     return `These subjects are enough to apply, but lack A-level ${formatSubjects(missingPreferred)}.`;
+  }
   return "These subjects meet the usual requirements.";
 }

@@ -14,6 +14,7 @@ import { Divider } from "@/ui/Divider";
 import { RowContent } from "@/ui/ListRow";
 import { useTheme } from "@/ui/theme/ThemeContext";
 import { SPACING } from "@/ui/theme/tokens";
+import { useIsCompact } from "@/ui/useIsCompact";
 import { GradeComparison } from "./GradeComparison";
 
 export function CourseCard({
@@ -24,7 +25,9 @@ export function CourseCard({
   assessment: CourseAssessment;
 }): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const status = getStatusVisual(assessment.status);
+  const badge = <Badge {...status} />;
   return (
     <View style={styles.item}>
       <Card>
@@ -36,11 +39,8 @@ export function CourseCard({
           <RowContent
             title={course.name}
             subtitle={formatAreaAndTier(course)}
-            trailing={
-              <View style={styles.status}>
-                <Badge {...status} />
-              </View>
-            }
+            badges={isCompact && badge}
+            trailing={!isCompact && <View style={styles.status}>{badge}</View>}
           />
           {assessment.offer.length > 0 && <GradeComparison assessment={assessment} />}
           <Divider />

@@ -30,18 +30,20 @@ export function getListItems(coverage: QuestionCoverage): ListItem[] {
 }
 
 export function renderListItem(listItem: ListItem): ReactElement {
-  if (listItem.kind === "ITEM")
+  if (listItem.kind === "ITEM") {
     return (
       <CardSegment hasDivider isLast={listItem.isLast}>
         <EvidenceRow item={listItem.item} />
       </CardSegment>
     );
-  if (listItem.kind === "HEADER")
+  }
+  if (listItem.kind === "HEADER") {
     return (
       <CardSegment isFirst>
         <QuestionHeader coverage={listItem.coverage} />
       </CardSegment>
     );
+  }
   const { question } = listItem.coverage;
   return (
     <CardSegment hasDivider isLast>

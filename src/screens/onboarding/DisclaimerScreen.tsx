@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWrite } from "@/components/feedback/useWrite";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScreenTitle } from "@/components/layout/ScreenTitle";
@@ -14,7 +15,7 @@ import { RowContent } from "@/ui/ListRow";
 import { Tile } from "@/ui/Tile";
 
 /** The illustration takes the height that the text leaves, so that the disclaimer fits one screen. */
-const TEXT_HEIGHT = 580;
+const TEXT_HEIGHT = 520;
 const MIN_ILLUSTRATION_HEIGHT = 80;
 const MAX_ILLUSTRATION_HEIGHT = 400;
 
@@ -22,8 +23,9 @@ export function DisclaimerScreen(): ReactNode {
   const hasAccepted = useAppState((state) => state.preferences.hasAcceptedDisclaimer);
   const { updatePreferences } = useActions();
   const runWrite = useWrite();
+  const insets = useSafeAreaInsets();
   const illustrationHeight = Math.min(
-    useWindowDimensions().height - TEXT_HEIGHT,
+    useWindowDimensions().height - insets.top - insets.bottom - TEXT_HEIGHT,
     MAX_ILLUSTRATION_HEIGHT,
   );
 

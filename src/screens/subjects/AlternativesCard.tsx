@@ -27,8 +27,9 @@ function AddTaskButton({ taskTitle }: { taskTitle: string }): ReactNode {
   const showToast = useShowToast();
 
   async function handleAdd(): Promise<void> {
-    if (await runWrite(() => addGuidanceTask(profile.id, taskTitle)))
+    if (await runWrite(() => addGuidanceTask(profile.id, taskTitle))) {
       showToast(`Added: ${taskTitle}`);
+    }
   }
 
   if (hasOpenTaskTitled(tasks, taskTitle)) {

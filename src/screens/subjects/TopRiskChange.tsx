@@ -8,7 +8,7 @@ import { RowContent } from "@/ui/ListRow";
 import { Tile } from "@/ui/Tile";
 
 function RiskSummary({ risk, context }: { risk: Risk | undefined; context: string }): ReactNode {
-  if (!risk)
+  if (!risk) {
     return (
       <RowContent
         title="No rule flags"
@@ -16,6 +16,7 @@ function RiskSummary({ risk, context }: { risk: Risk | undefined; context: strin
         leading={<Tile tone="green" icon="check" />}
       />
     );
+  }
   const { label, tone, icon } = getSeverityVisual(risk.severity);
   return (
     <RowContent

@@ -20,7 +20,13 @@ export function Signpost(): ReactNode {
 
 export function Logo(): ReactNode {
   return (
-    <Svg aria-hidden width={SIZE.tile} height={SIZE.tile} viewBox="0 0 100 100">
+    <Svg
+      aria-hidden
+      width={SIZE.tile}
+      height={SIZE.tile}
+      viewBox="0 0 100 100"
+      style={{ flexShrink: 0 }}
+    >
       <Signpost />
     </Svg>
   );

@@ -23,6 +23,8 @@ const FONT_FAMILY = {
 
 /** System text scaling is honoured up to twice the normal size. */
 export const MAX_FONT_SCALE = 2;
+/** Headings start large and scale less, so that a word still fits one line. */
+export const MAX_HEADING_FONT_SCALE = 1.5;
 
 export const TYPOGRAPHY = {
   title: { fontFamily: FONT_FAMILY.bold, fontSize: 28, lineHeight: 33 },

@@ -1,4 +1,3 @@
-import { getUniqueValues } from "@/model/collections";
 import type { Grade } from "@/model/grades";
 import type { RuleSet } from "@/model/ruleSet/schema";
 import type { SubjectRow } from "@/model/subjectRows";
@@ -54,14 +53,8 @@ export function checkGrades(
   const prediction = compareOffer(grades.predictedGrades, offer, ruleSet);
   const gap = Math.max(prediction?.gap ?? 0, 0);
 
-  const minimumResults = lists
-    .filter((list) => list.requiredSubjects.length > 0)
-    .map((list) =>
-      compareMinimumGrades(list.requiredSubjects, offer.at(-1), grades.countedRows, ruleSet),
-    );
-  const comparisons = minimumResults
-    .flatMap((result) => result.comparisons)
-    .concat(prediction?.comparisons ?? []);
+  const minimumGrades = compareMinimumGrades(lists, offer.at(-1), grades.countedRows, ruleSet);
+  const comparisons = minimumGrades.comparisons.concat(prediction?.comparisons ?? []);
   const minimumShortfall = findLargestShortfall(comparisons, gap);
   const hasPredictionRisk = gap > 0 || minimumShortfall !== undefined;
 
@@ -76,9 +69,7 @@ export function checkGrades(
     gap,
     minimumShortfall,
     missedTarget,
-    uncomparedSubjects: getUniqueValues(
-      minimumResults.flatMap((result) => result.uncomparedSubjects),
-    ),
+    uncomparedSubjects: minimumGrades.uncomparedSubjects,
     hasRisk: hasPredictionRisk || missedTarget !== undefined,
   };
 }

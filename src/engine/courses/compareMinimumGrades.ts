@@ -4,6 +4,7 @@ import type { RuleSet } from "@/model/ruleSet/schema";
 import type { SubjectRow } from "@/model/subjectRows";
 import type { Subject } from "@/model/subjects";
 import { findMaximumMatching } from "../gates/matching";
+import type { SubjectLists } from "../gates/subjectGate";
 import { getShortfall } from "./compareOffer";
 import type { GradeComparison } from "./compareOffer";
 
@@ -43,26 +44,33 @@ function findBestAssignment(
 
 /** Compares each required subject with its `minimumGrade`, or `defaultGrade` when it has none. */
 export function compareMinimumGrades(
-  requirements: Requirement[],
+  lists: SubjectLists[],
   defaultGrade: Grade | undefined,
   countedRows: SubjectRow[],
   ruleSet: RuleSet,
 ): MinimumGradeResult {
-  const gradedRequirements = requirements.map(({ anyOf, minimumGrade = defaultGrade }) => ({
-    anyOf,
-    minimumGrade,
-  }));
-  const assignment = findBestAssignment(countedRows, gradedRequirements, ruleSet);
-
   const result: MinimumGradeResult = { comparisons: [], uncomparedSubjects: [] };
-  for (const [{ minimumGrade: requiredGrade }, { subject, predictedGrade: grade }] of assignment) {
-    if (requiredGrade === undefined) continue;
-    if (grade === "NONE") {
-      result.uncomparedSubjects.push(subject);
-    } else {
+
+  function addComparison(
+    { subject, predictedGrade: grade }: SubjectRow,
+    { minimumGrade: requiredGrade }: Requirement,
+  ): void {
+    if (requiredGrade === undefined) return;
+    if (grade !== "NONE") {
       const shortfall = getShortfall(grade, requiredGrade, ruleSet);
       result.comparisons.push({ subject, grade, requiredGrade, shortfall });
+    } else if (!result.uncomparedSubjects.includes(subject)) {
+      result.uncomparedSubjects.push(subject);
     }
+  }
+
+  for (const { requiredSubjects } of lists) {
+    if (requiredSubjects.length === 0) continue;
+    const requirements = requiredSubjects.map(({ anyOf, minimumGrade = defaultGrade }) => ({
+      anyOf,
+      minimumGrade,
+    }));
+    findBestAssignment(countedRows, requirements, ruleSet).forEach(addComparison);
   }
   return result;
 }

@@ -1,4 +1,3 @@
-import { sumValues } from "@/model/collections";
 import { compareGrades } from "@/model/grades";
 import type { Grade } from "@/model/grades";
 import type { RuleSet } from "@/model/ruleSet/schema";
@@ -50,17 +49,15 @@ export function compareOffer(
 ): OfferComparison | undefined {
   if (offer.length === 0 || knownGrades.length < BEST_GRADE_COUNT) return undefined;
 
-  const comparisons = knownGrades.flatMap(({ subject, grade }, index) => {
-    const requiredGrade = offer[index];
-    if (!requiredGrade) return [];
-    return {
-      subject,
-      grade,
-      requiredGrade,
-      shortfall: getShortfall(grade, requiredGrade, ruleSet),
-    };
-  });
-  const gap = sumValues(comparisons.slice(0, BEST_GRADE_COUNT).map(({ shortfall }) => shortfall));
+  const comparisons: GradeComparison[] = [];
+  let gap = 0;
+  for (const { subject, grade } of knownGrades) {
+    const requiredGrade = offer[comparisons.length];
+    if (!requiredGrade) break;
+    const shortfall = getShortfall(grade, requiredGrade, ruleSet);
+    if (comparisons.length < BEST_GRADE_COUNT) gap += shortfall;
+    comparisons.push({ subject, grade, requiredGrade, shortfall });
+  }
   return { comparisons, gap };
 }
 

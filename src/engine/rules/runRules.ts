@@ -12,9 +12,32 @@ export interface RuleResults {
   skippedRiskIds: string[];
 }
 
-function createRisk(rule: Rule, { key, relatedSubjects = [], ...finding }: Finding): Risk {
-  const id = key === undefined ? rule.id : `${rule.id}:${key}`;
-  return { id, ruleId: rule.id, category: rule.category, relatedSubjects, ...finding };
+function createRisk({ id: ruleId, category }: Rule, finding: Finding): Risk {
+  const {
+    key,
+    severity,
+    title,
+    cause,
+    impact,
+    remedy,
+    taskTitle,
+    triggers,
+    relatedSubjects = [],
+  } = finding;
+  const id = key === undefined ? ruleId : `${ruleId}:${key}`;
+  return {
+    id,
+    ruleId,
+    category,
+    severity,
+    title,
+    cause,
+    impact,
+    remedy,
+    taskTitle,
+    triggers,
+    relatedSubjects,
+  };
 }
 
 function hasCompleteText({ cause, impact, remedy }: Risk): boolean {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { DamagedDataNotice } from "@/components/DamagedDataNotice";
-import { ScrollContent } from "@/components/layout/ScreenLayout";
 import { ScreenTitle } from "@/components/layout/ScreenTitle";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import { openRecordForm } from "@/components/navigation";
 import { OfficialSourcesFooter } from "@/components/OfficialSourcesFooter";
 import { AREA_LABELS, BOARD_LABELS } from "@/model/labels";

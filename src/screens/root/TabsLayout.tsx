@@ -1,6 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
-import { SafeArea } from "@/components/layout/ScreenFrame";
+import { SafeArea } from "@/components/layout/SafeArea";
 import { useTheme } from "@/ui/theme/ThemeContext";
 import { TABS, TabBar } from "./TabBar";
 import { TabHeader } from "./TabHeader";

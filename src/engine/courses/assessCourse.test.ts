@@ -13,7 +13,7 @@ function getAssessment(course, subjects?) {
 test.each([
   [{ typicalOffer: "AAA" }, "OPEN", "Subjects and predicted grades fit."],
   [{ typicalOffer: "" }, "OPEN", "Subjects fit. Grades not compared: no typical offer entered."],
-  [{ typicalOffer: "A*AA" }, "AT_RISK", "Subjects fit. One grade short, in Maths."],
+  [{ typicalOffer: "A*AA" }, "AT_RISK", "Subjects fit. One grade short overall."],
   [{ typicalOffer: "AAAA" }, "AT_RISK", "Needs four full A-levels that count."],
   [{ typicalOffer: "AAA", area: "CS", tier: "TOP" }, "AT_RISK", "Prefers A-level Further Maths."],
   [
@@ -42,6 +42,15 @@ test("names a required subject whose grade was not compared", () => {
   );
 
   expect(assessment?.reason).toBe("Subjects fit. Maths not compared: no predicted grade.");
+});
+
+test("names the subject of a shortfall when no other subject has its grade", () => {
+  const assessment = getAssessment(
+    { typicalOffer: "AAA" },
+    { MATHS: "A", PHYSICS: "A", CHEMISTRY: "B" },
+  );
+
+  expect(assessment?.reason).toBe("Subjects fit. One grade short, in Chemistry.");
 });
 
 test("checks the gate and the course's own list separately", () => {

@@ -1,14 +1,14 @@
 import type { CourseStatus } from "@/model/enums";
 import type { Grade } from "@/model/grades";
 import { formatSubjects } from "@/model/labels";
-import { SUBJECT_LABELS } from "@/model/subjects";
 import type { Subject } from "@/model/subjects";
 import { capitalizeText, spellCount, spellNumber } from "@/model/text";
 import { getMissingSubjects } from "../gates/checkSubjects";
+import { formatShortfallSubjects } from "../wording/gradePhrases";
 import { formatUnmetRequirements } from "../wording/subjectPhrases";
 import type { CourseCheck } from "./checkCourse";
 import type { GradeCheck } from "./checkGrades";
-import { BEST_GRADE_COUNT, getSubjectsWithShortfall } from "./compareOffer";
+import { BEST_GRADE_COUNT, getSubjectsWithShortfall, getTiedSubjects } from "./compareOffer";
 import type { GradeComparison } from "./compareOffer";
 
 export interface CourseAssessment {
@@ -54,13 +54,17 @@ function describeGradeRisks({
   const sentences: string[] = [];
   if (prediction && gap > 0) {
     const subjects = getSubjectsWithShortfall(prediction.comparisons.slice(0, BEST_GRADE_COUNT));
-    sentences.push(
-      `${capitalizeText(spellCount(gap, "grade"))} short, in ${formatSubjects(subjects)}.`,
+    const hasTie = prediction.comparisons.some(
+      (comparison) => getTiedSubjects(comparison, prediction).length > 0,
     );
+    const scope = hasTie ? " overall" : `, in ${formatSubjects(subjects)}`;
+    sentences.push(`${capitalizeText(spellCount(gap, "grade"))} short${scope}.`);
   }
   if (minimumShortfall) {
-    const { subject, grade, requiredGrade } = minimumShortfall;
-    sentences.push(`${SUBJECT_LABELS[subject]} is predicted ${grade} and needs ${requiredGrade}.`);
+    const { grade, requiredGrade } = minimumShortfall;
+    sentences.push(
+      `Needs ${requiredGrade} in ${formatShortfallSubjects(minimumShortfall, prediction)}, and you are predicted ${grade}.`,
+    );
   }
   if (missedTarget) sentences.push("Your target grades are below the offer.");
   return sentences;

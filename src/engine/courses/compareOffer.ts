@@ -64,3 +64,16 @@ export function compareOffer(
 export function getSubjectsWithShortfall(comparisons: GradeComparison[]): Subject[] {
   return comparisons.filter(({ shortfall }) => shortfall > 0).map(({ subject }) => subject);
 }
+
+/** Lists the subjects with the same grade as `comparison`, any of which could be raised instead. */
+export function getTiedSubjects(
+  comparison: GradeComparison,
+  { comparisons }: OfferComparison,
+): Subject[] {
+  if (comparison.shortfall <= 0 || !comparisons.includes(comparison)) return [];
+  return comparisons
+    .filter(
+      ({ grade, shortfall }) => grade === comparison.grade && shortfall < comparison.shortfall,
+    )
+    .map(({ subject }) => subject);
+}

@@ -80,6 +80,17 @@ describe("a Year 12 IAL engineer whose school does not teach Further Maths", () 
     ]);
   });
 
+  test("lists a course that prefers it and stays at risk on grades", () => {
+    const { toggle } = getSubjectPage("FURTHER_MATHS", {
+      ...plan,
+      courses: [buildCourse({ tier: "TOP", typicalOffer: "A*A*A" })],
+    });
+
+    expect(toggle.courses).toMatchObject([
+      { before: { status: "AT_RISK" }, after: { status: "AT_RISK" } },
+    ]);
+  });
+
   test("warns about the Further Pure sessions", () =>
     expect(page.caveats).toContain("Further Pure runs in January and June only"));
 

@@ -3,6 +3,7 @@ import type { StudentPlan } from "@/model/plan";
 import type { RuleSet } from "@/model/ruleSet/schema";
 import type { SubjectRow } from "@/model/subjectRows";
 import { hasSubject } from "@/model/subjects";
+import type { KeySubject } from "@/model/subjects";
 import type { CourseCheck } from "../courses/checkCourse";
 import { formatUnmetRequirements } from "../wording/subjectPhrases";
 import { compareOutcomes, getSubjectOutcome, isChanged } from "./compareSubjects";
@@ -37,6 +38,10 @@ function toggleRows(
       };
 }
 
+function isSubjectMissing({ subjects }: CourseCheck, subject: KeySubject): boolean {
+  return isSubjectRequired(subjects, subject) || subjects.missingPreferred.includes(subject);
+}
+
 /** Evaluates dropping the subject when it is counted, otherwise adding it. */
 export function evaluateSubjectToggle(
   impact: SubjectImpact,
@@ -46,17 +51,19 @@ export function evaluateSubjectToggle(
   const { rows, notes } = toggleRows(impact, plan.subjects);
   const outcome = getSubjectOutcome(rows, plan, ruleSet);
   const comparison = compareOutcomes(getSubjectOutcome(plan.subjects, plan, ruleSet), outcome);
-  // A course that stays blocked is listed when the subject is one of several that it lacks.
+  // A course that lacks the subject is listed even when another cause keeps its status unchanged.
   const courses = comparison.courses.filter(
     (change) =>
       isChanged(change) ||
-      isSubjectRequired(change.before.subjects, impact.subject) ||
-      isSubjectRequired(change.after.subjects, impact.subject),
+      isSubjectMissing(change.before, impact.subject) ||
+      isSubjectMissing(change.after, impact.subject),
   );
   const tiers = comparison.tiers.filter(isChanged);
 
   if (courses.length === 0 && tiers.length === 0) {
     notes.push("On its own, this would change no course or tier.");
+  } else if (courses.length === 0 && plan.courses.length > 0) {
+    notes.push("None of your own courses would change.");
   }
   if (outcome.student.counted.length < ruleSet.thresholds.countedSubjectMinimum) {
     notes.push("You would need another subject, as most offers are for three A-levels.");

@@ -19,7 +19,7 @@ function findRisks(facts: Facts): Finding[] {
       severity: getShortfallSeverity(gap, facts.ruleSet),
       title: `${capitalizeText(gapPhrase)} short of ${course.name}`,
       cause: `Your best three predicted grades are ${formatGrades(bestGrades)}, and the typical offer for ${course.name} is ${offer.join("")}.`,
-      impact: `You are ${gapPhrase} short overall, in ${formatSubjects(subjects)}. That makes an offer harder to get and to meet.`,
+      impact: `Being ${gapPhrase} short makes an offer harder to get and to meet. Raising ${formatSubjects(subjects)} would close the gap.`,
       ...getGradeRemedy(subjects, facts),
       triggers: ["predictedGrades", getCourseTrigger(course)],
     };

@@ -50,6 +50,14 @@ test("holds a required subject outside the best three to the offer's lowest grad
   ]);
 });
 
+test("names each subject that could supply the missing grade", () => {
+  const subjects = buildSubjects({ MATHS: "A*", PHYSICS: "B", CHEMISTRY: "B" });
+
+  expect(
+    findRisks(RULE_ID, { subjects, courses: [buildCourse({ typicalOffer: "AAB" })] })[0]?.cause,
+  ).toBe("Bristol Mechanical typically needs A in Physics or Chemistry, and you are predicted B.");
+});
+
 test("uses the most favourable assignment of subjects to requirements", () => {
   const subjects = buildSubjects({ MATHS: "A*", PHYSICS: "B", LAW: "B" });
   const course = buildCourse({
@@ -62,7 +70,7 @@ test("uses the most favourable assignment of subjects to requirements", () => {
   expect(findRisks(RULE_ID, { subjects, courses: [course] })).toEqual([]);
 });
 
-test("does not let one strong subject meet two minimum grades", () => {
+test("assigns a strong subject to only one minimum grade", () => {
   const subjects = buildSubjects({ MATHS: "A*", PHYSICS: "B", LAW: "B" });
   const course = buildCourse({
     requiredSubjects: [

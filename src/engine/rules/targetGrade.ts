@@ -15,7 +15,7 @@ function findRisks({ courseChecks }: Facts): Finding[] {
       severity: "MEDIUM",
       title: `Your target grades are too low for ${course.name}`,
       cause: `You are aiming for ${formatGrades(missedTarget.comparisons)}, and the typical offer for ${course.name} is ${offer.join("")}.`,
-      impact: `You could hit every target and still miss the offer, in ${subjectList}.`,
+      impact: `You could hit every target and still miss an offer of ${offer.join("")}.`,
       remedy: `Agree a higher target in ${subjectList} with your teachers, or add a course whose offer matches your targets.`,
       taskTitle: "Review your target grades with your teachers",
       triggers: ["targetGrades", getCourseTrigger(course)],

@@ -3,12 +3,22 @@ import { formatSubjects } from "@/model/labels";
 import type { Risk } from "@/model/risk";
 import type { Subject } from "@/model/subjects";
 import { selectPlural } from "@/model/text";
-import type { SubjectGrade } from "../courses/compareOffer";
+import { getTiedSubjects } from "../courses/compareOffer";
+import type { GradeComparison, OfferComparison, SubjectGrade } from "../courses/compareOffer";
 import type { Facts } from "../facts";
 
 /** Formats "A*AB". */
 export function formatGrades(grades: SubjectGrade[]): string {
   return grades.map(({ grade }) => grade).join("");
+}
+
+/** Formats the subject of `comparison`, or "A or B" when raising either would do. */
+export function formatShortfallSubjects(
+  comparison: GradeComparison,
+  prediction: OfferComparison | undefined,
+): string {
+  const tiedSubjects = prediction ? getTiedSubjects(comparison, prediction) : [];
+  return formatSubjects([comparison.subject, ...tiedSubjects], "or");
 }
 
 function describeGradeRemedy(

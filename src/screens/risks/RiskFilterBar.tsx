@@ -8,7 +8,7 @@ import { SPACING } from "@/ui/theme/tokens";
 
 export type RiskFilter = "ALL" | RiskCategory | Severity;
 
-const FILTER_LABELS: Record<RiskFilter, string> = {
+export const FILTER_LABELS: Record<RiskFilter, string> = {
   ALL: "All",
   ...RISK_CATEGORY_LABELS,
   ...SEVERITY_LABELS,

@@ -8,7 +8,7 @@ import { formatCount } from "@/model/text";
 import { useEvaluation } from "@/state/hooks";
 import { CardSegment } from "@/ui/CardSegment";
 import { EmptyState } from "@/ui/EmptyState";
-import { RiskFilterBar, parseRiskFilter } from "./RiskFilterBar";
+import { FILTER_LABELS, RiskFilterBar, parseRiskFilter } from "./RiskFilterBar";
 import type { RiskFilter } from "./RiskFilterBar";
 import { RiskRow } from "./RiskRow";
 
@@ -36,7 +36,7 @@ export function RisksScreen(): ReactNode {
           subtitle={
             filter === "ALL"
               ? "Most serious first"
-              : `Showing ${visibleRisks.length}, most serious first`
+              : `Showing ${visibleRisks.length} under ${FILTER_LABELS[filter]}`
           }
         />
         <RiskFilterBar filter={filter} onChange={setFilter} />

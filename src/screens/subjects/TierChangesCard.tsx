@@ -120,7 +120,8 @@ export function TierChangesCard({
       {changeDescription !== undefined && <ChangeCounts whatIf={whatIf} />}
       <TierGrid rows={rows} highlightedAreas={getTargetAreas(plan)} />
       <AppText variant="caption">
-        Outlined cells differ from your saved subjects. Tap a cell for the reason.
+        {changeDescription !== undefined && "Outlined cells differ from your saved subjects. "}Tap a
+        cell for the reason.
       </AppText>
       <TierSheet
         areaTier={selectedTier}

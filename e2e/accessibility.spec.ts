@@ -11,6 +11,12 @@ for (const state of SCREEN_STATES) {
 
     for (const colorScheme of ["light", "dark"] as const) {
       await page.emulateMedia({ colorScheme });
+      await page.evaluate(
+        () =>
+          new Promise((resolve) =>
+            requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1000 })),
+          ),
+      );
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
       const failures = violations
         .filter(({ impact }) => impact === "serious" || impact === "critical")

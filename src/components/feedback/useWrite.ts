@@ -2,26 +2,24 @@ import { InputError } from "@/model/InputError";
 import { useServices } from "@/services/ServicesContext";
 import { useShowToast } from "@/ui/toast/OverlayContext";
 
-/** Returns a function that runs `operation`, shows a toast if it fails, and resolves to its success. */
-export function useWrite(): (operation: () => Promise<unknown>) => Promise<boolean> {
+/** Runs `operation` and resolves to its success. A failure shows a toast, with `onUndo` if given. */
+type RunWrite = (operation: () => Promise<unknown>, onUndo?: () => void) => Promise<boolean>;
+
+function getFailureMessage(error: unknown): string {
+  return error instanceof InputError ? error.message : "Not saved — try again";
+}
+
+export function useWrite(): RunWrite {
   const { logWarning } = useServices();
   const showToast = useShowToast();
 
-  function reportError(error: unknown): void {
-    if (error instanceof InputError) {
-      showToast(error.message);
-    } else {
-      logWarning("Write operation failed", error);
-      showToast("Not saved — try again");
-    }
-  }
-
-  return async (operation) => {
+  return async (operation, onUndo) => {
     try {
       await operation();
       return true;
     } catch (error) {
-      reportError(error);
+      logWarning("Write operation failed", error);
+      showToast(getFailureMessage(error), onUndo);
       return false;
     }
   };

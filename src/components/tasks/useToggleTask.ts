@@ -1,7 +1,7 @@
 import type { Task } from "@/model/plan";
 import { useServices } from "@/services/ServicesContext";
 import { useActions } from "@/state/hooks";
-import { useShowToast } from "@/ui/toast/OverlayContext";
+import { useUndoToast } from "../feedback/useUndoToast";
 import { useWrite } from "../feedback/useWrite";
 
 /** Returns a function that completes an open task or reopens a done one, and offers Undo. */
@@ -9,16 +9,15 @@ export function useToggleTask(): (task: Task) => Promise<void> {
   const { playCompletionHaptic } = useServices();
   const { setTaskStatus } = useActions();
   const runWrite = useWrite();
-  const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
 
   return async (task) => {
     const isCompleting = task.status === "OPEN";
     const isWritten = await runWrite(() => setTaskStatus(task, isCompleting ? "DONE" : "OPEN"));
     if (!isWritten) return;
 
-    showToast(
-      isCompleting ? "Task done" : "Task reopened",
-      () => void runWrite(() => setTaskStatus(task, task.status)),
+    showUndoToast(isCompleting ? "Task done" : "Task reopened", () =>
+      setTaskStatus(task, task.status),
     );
     if (isCompleting) await playCompletionHaptic();
   };

@@ -64,6 +64,17 @@ test.each(["right", "left"])("Undo reverses a swipe %s", async (direction) => {
   expect(await getSavedTasks()).toEqual([task]);
 });
 
+test("a failed Undo can be retried", async () => {
+  const { repository, getSavedTasks } = await renderTasks();
+  await swipeTask("left");
+  repository.failNextWrite();
+  await pressControl("Undo");
+
+  await pressControl("Undo");
+
+  expect(await getSavedTasks()).toEqual([task]);
+});
+
 test("a failed delete keeps the row and offers no Undo", async () => {
   const { repository } = await renderTasks();
   repository.failNextWrite();

@@ -23,15 +23,16 @@ function splitTokens(text: string): string[] {
     .filter((token) => token !== "" && token !== "and");
 }
 
+const SEARCH_INDEX = SUBJECTS.map((subject) => ({
+  subject,
+  tokens: normalizeText(`${SUBJECT_LABELS[subject]} ${SEARCH_ALIASES[subject] ?? ""}`).split(" "),
+}));
+
 /** Returns the subjects for which each token of `query` is a prefix of a label or alias token. */
 export function searchSubjects(query: string): Subject[] {
   const queryTokens = splitTokens(query);
-  return SUBJECTS.filter((subject) => {
-    const subjectTokens = normalizeText(
-      `${SUBJECT_LABELS[subject]} ${SEARCH_ALIASES[subject] ?? ""}`,
-    ).split(" ");
-    return queryTokens.every((queryToken) =>
-      subjectTokens.some((token) => token.startsWith(queryToken)),
-    );
-  });
+  const matches = SEARCH_INDEX.filter(({ tokens }) =>
+    queryTokens.every((queryToken) => tokens.some((token) => token.startsWith(queryToken))),
+  );
+  return matches.map(({ subject }) => subject);
 }

@@ -37,6 +37,14 @@ export function getGatedAreas(plan: StudentPlan): Area[] {
   return getUniqueValues([...getTargetAreas(plan), ...AREAS]).filter((area) => area !== "OTHER");
 }
 
+export function checkAllTiers(
+  plan: StudentPlan,
+  student: StudentSubjects,
+  ruleSet: RuleSet,
+): TierCheck[] {
+  return getGatedAreas(plan).flatMap((area) => checkAreaTiers(area, student, ruleSet));
+}
+
 export function getSubjectOutcome(
   rows: readonly SubjectRow[],
   plan: StudentPlan,
@@ -46,7 +54,7 @@ export function getSubjectOutcome(
   return {
     student,
     courses: checkCourses(plan.courses, student, ruleSet),
-    tiers: getGatedAreas(plan).flatMap((area) => checkAreaTiers(area, student, ruleSet)),
+    tiers: checkAllTiers(plan, student, ruleSet),
   };
 }
 

@@ -119,6 +119,8 @@ export function suggestSubjectChange(
   ruleSet: RuleSet,
 ): SubjectSuggestion | undefined {
   const blockedTargets = findBlockedTargets(plan.subjects, plan, ruleSet);
+  if (blockedTargets.length === 0) return undefined;
+
   const changes = listSingleChanges(plan, blockedTargets).map((rows) => ({
     rows,
     blockedCount: findBlockedTargets(rows, plan, ruleSet).length,

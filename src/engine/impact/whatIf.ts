@@ -5,9 +5,11 @@ import type { Risk } from "@/model/risk";
 import type { RuleSet } from "@/model/ruleSet/schema";
 import type { SubjectRow } from "@/model/subjectRows";
 import { hasSubject } from "@/model/subjects";
-import { evaluatePlan } from "../evaluatePlan";
+import { deriveFacts } from "../facts";
 import type { StudentSubjects } from "../gates/studentSubjects";
-import { compareOutcomes, getSubjectOutcome } from "./compareSubjects";
+import { RULES } from "../rules/ruleOrder";
+import { runRules } from "../rules/runRules";
+import { checkAllTiers, compareOutcomes, getSubjectOutcome } from "./compareSubjects";
 import type { OutcomeComparison } from "./compareSubjects";
 
 export interface WhatIf extends OutcomeComparison {
@@ -22,12 +24,14 @@ export function evaluateWhatIf(
   ruleSet: RuleSet,
   today: CalendarDate,
 ): WhatIf {
-  const outcome = getSubjectOutcome(rows, plan, ruleSet);
   const subjects = rows.map((row) => ({ ...row, id: row.subject, profileId: plan.profile.id }));
+  const facts = deriveFacts({ ...plan, subjects }, ruleSet, today);
+  const { student, courseChecks } = facts;
+  const outcome = { student, courses: courseChecks, tiers: checkAllTiers(plan, student, ruleSet) };
   return {
     ...compareOutcomes(getSubjectOutcome(plan.subjects, plan, ruleSet), outcome),
-    student: outcome.student,
-    topRisk: evaluatePlan({ ...plan, subjects }, ruleSet, today).risks[0],
+    student,
+    topRisk: runRules(RULES, facts).risks[0],
   };
 }
 

@@ -9,24 +9,22 @@ function getResultsDate({ definition, year }: ExamSession): ResolvedDate {
   return resolveDate(definition.results, year);
 }
 
-function describeResultsTiming(
-  session: ExamSession,
+/** Returns a note for each of `sessions`, by index, on how its results relate to `deadlines`. */
+function describeResultsTimings(
   sessions: ExamSession[],
   deadlines: UcasDeadline[],
-): string | undefined {
-  if (session === sessions.at(-1)) return "These decide whether you meet your offer.";
+): (string | undefined)[] {
+  const resultsDates = sessions.map((session) => getResultsDate(session).date);
+  const lastDateInTime = resultsDates
+    .filter((date) => deadlines.every((deadline) => date <= deadline.date))
+    .at(-1);
 
-  const sessionsBeforeDeadlines = sessions.filter((other) =>
-    deadlines.every((deadline) => getResultsDate(other).date <= deadline.date),
-  );
-  if (session === sessionsBeforeDeadlines.at(-1)) {
-    return "The last results before your UCAS deadline.";
-  }
-
-  const isAfterDeadlines = deadlines.every(
-    (deadline) => getResultsDate(session).date > deadline.date,
-  );
-  return isAfterDeadlines ? "These arrive after your UCAS deadline." : undefined;
+  return resultsDates.map((date) => {
+    if (date === resultsDates.at(-1)) return "These decide whether you meet your offer.";
+    if (date === lastDateInTime) return "The last results before your UCAS deadline.";
+    const isAfterDeadlines = deadlines.every((deadline) => date > deadline.date);
+    return isAfterDeadlines ? "These arrive after your UCAS deadline." : undefined;
+  });
 }
 
 /** Returns the entry deadline, exam period and results day of each of `sessions`. */
@@ -34,15 +32,13 @@ export function getSessionEntries(
   sessions: ExamSession[],
   deadlines: UcasDeadline[],
 ): RulesEntry[] {
+  const timingNotes = describeResultsTimings(sessions, deadlines);
   return sessions.flatMap((session, index): RulesEntry[] => {
     const { id, definition, year, entryDeadline, start } = session;
     const name = capitalizeText(definition.label);
     // A student's first session has no earlier unit to resit.
     const isResitWindow = definition.hasUnitResits && index > 0;
-    const resultsNotes = [
-      definition.resultsNote,
-      describeResultsTiming(session, sessions, deadlines),
-    ];
+    const resultsNotes = [definition.resultsNote, timingNotes[index]];
     return [
       {
         id: `entry:${id}`,

@@ -4,13 +4,7 @@ import { SheetDatePicker } from "@/services/SheetDatePicker";
 import { useTheme } from "@/ui/theme/ThemeContext";
 import { RADIUS, SPACING, TYPOGRAPHY } from "@/ui/theme/tokens";
 
-function DateInput({
-  title,
-  value,
-  minimumDate,
-  maximumDate,
-  onSelect,
-}: DatePickerProps): ReactNode {
+function DateInput({ title, value, maximumDate, onSelect }: DatePickerProps): ReactNode {
   const { colors, scheme } = useTheme();
   const style = {
     colorScheme: scheme,
@@ -25,7 +19,6 @@ function DateInput({
       type="date"
       aria-label={title}
       value={value}
-      min={minimumDate}
       max={maximumDate}
       onChange={(event) => onSelect(event.target.value)}
       style={style}

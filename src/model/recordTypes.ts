@@ -20,6 +20,10 @@ export function describeRecordLimit(recordType: RecordType): string {
   return `A profile holds at most ${formatCount(MAX_RECORD_COUNTS[recordType], CHILD_TYPE_NOUNS[recordType])}.`;
 }
 
+export function describeFullList(recordType: RecordType): string {
+  return `${describeRecordLimit(recordType)} Delete one to add another.`;
+}
+
 /** Formats "3 subjects, 1 course and 8 tasks", omitting empty lists. */
 export function describeRecordCounts(plan: StudentPlan): string {
   const counts = CHILD_TYPES.filter((childType) => plan[childType].length > 0).map((childType) =>

@@ -7,7 +7,6 @@ import type { DatePickerProps } from "./Services";
 export function AndroidDatePicker({
   isOpen,
   value,
-  minimumDate,
   maximumDate,
   onSelect,
   onClose,
@@ -16,7 +15,6 @@ export function AndroidDatePicker({
     DateTimePickerAndroid.open({
       mode: "date",
       value: toLocalMidnight(value),
-      minimumDate: minimumDate ? toLocalMidnight(minimumDate) : undefined,
       maximumDate: maximumDate ? toLocalMidnight(maximumDate) : undefined,
       onValueChange: (_event, date) => onSelect(toCalendarDate(date)),
       onDismiss: onClose,

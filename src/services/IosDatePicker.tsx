@@ -6,13 +6,7 @@ import { useTheme } from "@/ui/theme/ThemeContext";
 import type { DatePickerProps } from "./Services";
 import { SheetDatePicker } from "./SheetDatePicker";
 
-function InlineCalendar({
-  title,
-  value,
-  minimumDate,
-  maximumDate,
-  onSelect,
-}: DatePickerProps): ReactNode {
+function InlineCalendar({ title, value, maximumDate, onSelect }: DatePickerProps): ReactNode {
   const { colors, scheme } = useTheme();
   return (
     <DateTimePicker
@@ -20,7 +14,6 @@ function InlineCalendar({
       mode="date"
       display="inline"
       value={toLocalMidnight(value)}
-      minimumDate={minimumDate ? toLocalMidnight(minimumDate) : undefined}
       maximumDate={maximumDate ? toLocalMidnight(maximumDate) : undefined}
       onValueChange={(_event, date) => onSelect(toCalendarDate(date))}
       themeVariant={scheme}

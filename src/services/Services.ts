@@ -7,7 +7,6 @@ export interface DatePickerProps {
   isOpen: boolean;
   title: string;
   value: CalendarDate;
-  minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
   /** Called on confirmation. The caller then sets `isOpen` to false. */
   onSelect: (date: CalendarDate) => void;

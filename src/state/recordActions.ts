@@ -3,7 +3,7 @@ import { InputError } from "@/model/InputError";
 import { MAX_RECORD_COUNTS } from "@/model/limits";
 import { getRecords } from "@/model/plan";
 import type { RecordByType, RecordType } from "@/model/plan";
-import { describeRecordLimit } from "@/model/recordTypes";
+import { describeFullList } from "@/model/recordTypes";
 import { getPlan, replacePlan } from "./appState";
 import type { ActionContext } from "./appState";
 
@@ -33,7 +33,7 @@ export function updateRecords<Type extends RecordType>(
     const newRecords = getNewRecords(records);
     if (newRecords === records) return;
     if (newRecords.length > MAX_RECORD_COUNTS[recordType]) {
-      throw new InputError(`${describeRecordLimit(recordType)} Delete one to add another.`);
+      throw new InputError(describeFullList(recordType));
     }
     await services.repository.saveRecords(profileId, recordType, newRecords);
     updateState({ plans: replacePlan(getState(), { ...plan, [recordType]: newRecords }) });

@@ -11,11 +11,10 @@ import { PickerButton } from "@/ui/fields/PickerButton";
 import type { Option } from "@/ui/options";
 import { SegmentedControl } from "@/ui/SegmentedControl";
 
-interface DateFieldProps extends FieldProps, Pick<DatePickerProps, "minimumDate" | "maximumDate"> {
+interface DateFieldProps extends FieldProps, Pick<DatePickerProps, "maximumDate"> {
   /** Empty when no date is set. */
   value: CalendarDate;
   onChange: (date: CalendarDate) => void;
-  placeholder?: string;
   quickDates?: Option<CalendarDate>[];
 }
 
@@ -26,9 +25,8 @@ export function DateField({
   ref,
   value,
   onChange,
-  placeholder = "Choose a date",
   quickDates,
-  ...dateRange
+  maximumDate,
 }: DateFieldProps): ReactNode {
   const { DatePicker } = useServices();
   const today = useToday();
@@ -52,13 +50,13 @@ export function DateField({
       <PickerButton
         label={label}
         valueText={value === "" ? undefined : formatDate(value, "full")}
-        placeholder={placeholder}
+        placeholder="Choose a date"
         icon="calendar-days"
         hasError={error !== undefined}
         onPress={() => setIsOpen(true)}
       />
       <DatePicker
-        {...dateRange}
+        maximumDate={maximumDate}
         isOpen={isOpen}
         title={label}
         value={value || today}

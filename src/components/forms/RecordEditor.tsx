@@ -4,7 +4,7 @@ import type { ComponentType, ReactNode } from "react";
 import { MAX_RECORD_COUNTS } from "@/model/limits";
 import { getRecords } from "@/model/plan";
 import type { RecordByType, RecordType } from "@/model/plan";
-import { CHILD_TYPE_NOUNS, describeRecordLimit } from "@/model/recordTypes";
+import { CHILD_TYPE_NOUNS, describeFullList } from "@/model/recordTypes";
 import { useServices } from "@/services/ServicesContext";
 import { useActions, usePlan } from "@/state/hooks";
 import { useUndoableDelete } from "../feedback/useUndoableDelete";
@@ -50,7 +50,7 @@ export function RecordEditor<Type extends RecordType>({
       <MessageScreen
         illustration="cards"
         title={`No room for another ${noun}`}
-        message={`${describeRecordLimit(recordType)} Delete one to add another.`}
+        message={describeFullList(recordType)}
         action={{ label: "Back to the list", onPress: navigateBack }}
       />
     );
